@@ -1,0 +1,26 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/utils/**/*.test.ts'],
+      setupFiles: ['<rootDir>/scripts/jest/setup-logic.ts'],
+      // Without this every use of a global goes through the sandbox, which slows arithmetic tenfold.
+      sandboxInjectedGlobals: ['Math', 'BigInt', 'Number'],
+    },
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testMatch: ['<rootDir>/{components,services}/**/*.test.{ts,tsx}'],
+      setupFiles: ['<rootDir>/scripts/jest/setup-logic.ts', '<rootDir>/scripts/jest/setup-app.ts'],
+    },
+  ],
+};

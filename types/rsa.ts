@@ -1,0 +1,1 @@
+export type RsaJobs = Record<never, never>;
