@@ -9,7 +9,29 @@ export type EngineErrorCode =
 
 export type ArithmeticErrorCode = 'divisionByZero' | 'noInverse' | 'outOfDomain';
 
-export type ExpressionErrorCode = 'unexpectedToken';
+export type ExpressionErrorCode =
+  | 'emptyExpression'
+  | 'unexpectedToken'
+  /** The text stops where an operand is due, as it does while typing. */
+  | 'unexpectedEnd'
+  | 'unmatchedBracket'
+  | 'missingOperator'
+  | 'unknownName'
+  | 'missingArguments'
+  | 'argumentCount'
+  | 'percentSign'
+  | 'decimalComma'
+  | 'malformedNumber'
+  | 'inputTooLong'
+  | 'nestedTooDeep'
+  | 'noAnswer'
+  | 'notInteger'
+  | 'notExact'
+  /** No affordable precision settles the result, as in `1/(sin(1)^2+cos(1)^2-1)`. */
+  | 'undetermined'
+  /** The result would fit, but finding it would take hours. */
+  | 'tooMuchWork'
+  | 'indexOutOfRange';
 
 export type ErrorCode = EngineErrorCode | ArithmeticErrorCode | ExpressionErrorCode;
 

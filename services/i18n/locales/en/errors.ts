@@ -1,0 +1,33 @@
+import type { ErrorCode } from '@/types/errors';
+
+export const errors = {
+  tooLarge: 'Result too large for this device',
+  needsWebAssembly:
+    'Numbers this large need WebAssembly, which is off on this device. Lockdown Mode turns it off.',
+  internal: 'Something went wrong in the calculator. Try again.',
+  divisionByZero: 'Division by zero',
+  noInverse: 'No modular inverse: the number and the modulus share a factor',
+  outOfDomain: 'Not defined for this value',
+  emptyExpression: 'Enter a number or an expression',
+  unexpectedToken: 'Unexpected token at position {{position}}',
+  unexpectedEnd: 'The expression is unfinished at position {{position}}',
+  unmatchedBracket: 'The bracket at position {{position}} has no match',
+  missingOperator: 'An operator is missing at position {{position}}',
+  unknownName: 'Unknown name at position {{position}}',
+  missingArguments: 'The function at position {{position}} needs parentheses, as in sqrt(2)',
+  argumentCount:
+    'The function at position {{position}} has the wrong number of arguments. Separate them with a comma.',
+  percentSign: '“%” is ambiguous. Use mod for a remainder, or /100 for a percentage.',
+  decimalComma:
+    'The comma at position {{position}} does not group three digits. For decimals use a point, as in 1.9',
+  malformedNumber: 'The number has a misplaced mark or digit at position {{position}}',
+  inputTooLong: 'The expression is longer than 12,000,000 characters',
+  nestedTooDeep: 'The expression is nested more than 1,000 levels deep',
+  noAnswer: 'There is no previous result for “ans” yet',
+  notInteger: 'A whole number is needed here',
+  notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',
+  undetermined:
+    'The result cannot be determined: a value is too close to zero or to a whole number to tell',
+  tooMuchWork: 'This would take too long. Try a smaller number.',
+  indexOutOfRange: 'The index is outside the range of this sequence',
+} satisfies Record<ErrorCode, string>;

@@ -1,0 +1,33 @@
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
+  tooLarge: 'Risultato troppo grande per questo dispositivo',
+  needsWebAssembly:
+    'Numeri così grandi richiedono WebAssembly, che su questo dispositivo è disattivato. La modalità di isolamento lo disattiva.',
+  internal: 'Qualcosa è andato storto nella calcolatrice. Riprova.',
+  divisionByZero: 'Divisione per zero',
+  noInverse: 'Nessun inverso modulare: il numero e il modulo hanno un fattore in comune',
+  outOfDomain: 'Operazione non definita per questo valore',
+  emptyExpression: 'Inserisci un numero o un’espressione',
+  unexpectedToken: 'Simbolo inatteso in posizione {{position}}',
+  unexpectedEnd: 'L’espressione è incompleta in posizione {{position}}',
+  unmatchedBracket: 'La parentesi in posizione {{position}} non ha corrispondenza',
+  missingOperator: 'Manca un operatore in posizione {{position}}',
+  unknownName: 'Nome sconosciuto in posizione {{position}}',
+  missingArguments: 'La funzione in posizione {{position}} richiede le parentesi, come in sqrt(2)',
+  argumentCount:
+    'La funzione in posizione {{position}} ha un numero errato di argomenti. Separali con il punto e virgola.',
+  percentSign: '«%» è ambiguo. Usa mod per il resto, oppure /100 per una percentuale.',
+  decimalComma:
+    'La virgola in posizione {{position}} non raggruppa tre cifre. Scrivi i decimali come in 1,9',
+  malformedNumber: 'Il numero ha un segno o una cifra fuori posto in posizione {{position}}',
+  inputTooLong: 'L’espressione supera i 12.000.000 di caratteri',
+  nestedTooDeep: 'L’espressione ha più di 1.000 livelli di annidamento',
+  noAnswer: 'Non c’è ancora un risultato precedente per «ans»',
+  notInteger: 'Qui serve un numero intero',
+  notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
+  undetermined:
+    'Impossibile determinare il risultato: un valore è troppo vicino a zero o a un intero per distinguerlo',
+  tooMuchWork: 'Il calcolo richiederebbe troppo tempo. Prova con un numero più piccolo.',
+  indexOutOfRange: 'L’indice è fuori dall’intervallo di questa successione',
+};
