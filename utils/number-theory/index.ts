@@ -1,0 +1,4 @@
+export { factorize, totient, type PartialFactorization, type PrimePower } from './factor';
+export { DEFAULT_ROUNDS, isProbablePrime, testPrimality, type Primality } from './primality';
+export { nextPrime, searchPrime, sieveLimit, type Fate } from './prime-search';
+export { randomBetween, randomBits, type Random } from './random';

@@ -1,0 +1,64 @@
+/**
+ * Miller-Rabin (Rabin, 1980). Write n − 1 = d·2^s with d odd. For a prime n and any base a, the
+ * sequence a^d, a^2d, …, a^((n−1)/2) starts at 1 or passes through −1. A base for which it does
+ * neither is a witness that n is composite, and at least three bases in four are witnesses.
+ * The bases are random, so no composite can be built to pass.
+ */
+import * as Z from '@/utils/integer';
+import { withProgress } from '@/utils/meter';
+
+import { randomBetween, type Random } from './random';
+import { primesDividing, smallPrimes } from './small-primes';
+
+export const DEFAULT_ROUNDS = 20;
+const QUICK_TRIAL_LIMIT = 1000;
+
+export type Primality =
+  | { kind: 'belowTwo' }
+  /** Proved by trial division. */
+  | { kind: 'prime' }
+  /** A composite gets this far with probability at most 4^−rounds. */
+  | { kind: 'probablePrime'; rounds: number }
+  | { kind: 'hasFactor'; factor: Z.Integer }
+  | { kind: 'hasWitness'; witness: Z.Integer };
+
+/** For odd n ≥ 5: a base that proves n composite, or nothing when n passes every round. */
+export function findWitness(n: Z.Integer, random: Random, rounds: number): Z.Integer | undefined {
+  const minusOne = Z.sub(n, 1n);
+  const twos = Z.trailingZeroBits(minusOne);
+  const odd = Z.shiftBinary(minusOne, -twos);
+
+  function passes(base: Z.Integer): boolean {
+    let x = Z.powMod(base, odd, n);
+    if (x === 1n) return true;
+    for (let i = 1; i < twos && x !== 1n && !Z.equals(x, minusOne); i++) {
+      x = Z.mod(Z.mul(x, x), n);
+    }
+    return Z.equals(x, minusOne);
+  }
+
+  return withProgress((report) => {
+    for (let round = 0; round < rounds; round++) {
+      report(round / rounds);
+      const base = randomBetween(2n, Z.sub(n, 2n), random);
+      if (!passes(base)) return base;
+    }
+    return undefined;
+  });
+}
+
+export function testPrimality(n: Z.Integer, random: Random, rounds = DEFAULT_ROUNDS): Primality {
+  if (Z.compare(n, 2n) < 0) return { kind: 'belowTwo' };
+  const [factor] = primesDividing(n, smallPrimes(QUICK_TRIAL_LIMIT));
+  if (factor !== undefined && !Z.equals(factor, n)) return { kind: 'hasFactor', factor };
+  if (Z.toNumber(n) < QUICK_TRIAL_LIMIT ** 2) return { kind: 'prime' };
+  const witness = findWitness(n, random, rounds);
+  return witness === undefined
+    ? { kind: 'probablePrime', rounds }
+    : { kind: 'hasWitness', witness };
+}
+
+export function isProbablePrime(n: Z.Integer, random: Random): boolean {
+  const { kind } = testPrimality(n, random);
+  return kind === 'prime' || kind === 'probablePrime';
+}
