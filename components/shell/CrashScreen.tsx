@@ -1,0 +1,25 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+
+import { ThemeProvider } from '@/components/theme';
+import { EmptyState, Page } from '@/components/ui';
+import { useTranslation } from '@/services/i18n';
+
+/** Takes the root layout's place when rendering throws, so it brings its own theme. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <ThemeProvider>
+      <Page title={t('common.appName')} role="main">
+        <EmptyState
+          icon="alert-outline"
+          title={t('common.crashed.title')}
+          message={t('common.crashed.message')}
+          action={{ label: t('common.retry'), onPress: () => void retry() }}
+        />
+      </Page>
+    </ThemeProvider>
+  );
+}

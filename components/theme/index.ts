@@ -1,0 +1,6 @@
+export { useTheme } from 'styled-components/native';
+
+export { inkOn, readableOn } from './color';
+export { typeStyle, type Colors, type Theme } from './theme';
+export { ThemeProvider } from './ThemeProvider';
+export { MONO_ADVANCE, size, space, typeScale, type TextVariant } from './tokens';
