@@ -3,9 +3,15 @@ import type { Translation } from '../../translation';
 import { common } from './common';
 import { errors } from './errors';
 import { number } from './number';
+import { rsa } from './rsa';
+import { steps } from './steps';
+import { tools } from './tools';
 
 export const it: Translation<typeof en> = {
   common,
   errors,
   number,
+  rsa,
+  steps,
+  tools,
 };

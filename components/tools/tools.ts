@@ -1,0 +1,18 @@
+import type { Href } from 'expo-router';
+
+import type { IconName } from '@/components/ui';
+import type { tools as strings } from '@/services/i18n/locales/en/tools';
+
+export interface Tool {
+  /** Its name and summary are the strings `tools.<id>`. */
+  id: Exclude<keyof typeof strings, 'title'>;
+  href: Href;
+  icon: IconName;
+  /** A line of the tool's own mathematics, the same in every language. */
+  sample: string;
+}
+
+/** The hub's tiles, in order. */
+export const TOOLS: readonly Tool[] = [
+  { id: 'rsa', href: '/tools/rsa', icon: 'key-outline', sample: 'n = p × q' },
+];

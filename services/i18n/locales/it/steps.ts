@@ -1,0 +1,37 @@
+import type { Translation } from '../../translation';
+import type { steps as english } from '../en/steps';
+
+export const steps: Translation<typeof english> = {
+  heading: 'Passo {{mark}}: {{title}}',
+  position: 'Passo {{number}} di {{total}}',
+  view: 'Come leggere i passi',
+  all: 'Tutti i passi',
+  oneByOne: 'Uno alla volta',
+  back: 'Indietro',
+  previous: 'Indietro di un passo',
+  next: 'Avanti',
+  public: 'Pubblico',
+  secret: 'Segreto',
+  allDigits: 'Tutte le cifre',
+  gcd: 'MCD',
+  lcm: 'mcm',
+  spoken: {
+    equals: 'uguale a',
+    differs: 'diverso da',
+    plus: 'più',
+    minus: 'meno',
+    times: 'per',
+    power: 'elevato a',
+    mod: 'modulo',
+    below: 'minore di',
+    open: 'aperta parentesi',
+    close: 'chiusa parentesi',
+    gcd: 'massimo comune divisore di',
+    lcm: 'minimo comune multiplo di',
+    and: 'e',
+    phi: 'fi di n',
+    lambda: 'lambda di n',
+    prime: 'primo',
+    long: 'un numero di {{digits, grouped}} cifre che inizia con {{head}}',
+  },
+};

@@ -1,0 +1,7 @@
+import type { Translation } from '../../translation';
+import type { tools as english } from '../en/tools';
+
+export const tools: Translation<typeof english> = {
+  title: 'Strumenti',
+  rsa: { name: 'RSA', summary: 'Crea una chiave passo per passo e provala' },
+};
