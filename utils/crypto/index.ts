@@ -16,6 +16,7 @@ export {
   blockDigits,
   blocksToText,
   bytesToBlocks,
+  MAX_BLOCKS,
   MAX_TEXT_BYTES,
   splitBlockList,
   utf8,

@@ -42,4 +42,6 @@ it.each([
   ['3000 3179', ['3000', '3179']],
   ['[3000, 3179,28]\n', ['3000', '3179', '28']],
   ['3,000; 3,179', ['3,000', '3,179']],
-])('splits the list %j', (text, numbers) => expect(splitBlockList(text)).toEqual(numbers));
+])('splits the list %j', (text, numbers) =>
+  expect(splitBlockList(text).map((n) => n.text)).toEqual(numbers),
+);

@@ -6,6 +6,8 @@
 import * as Z from '@/utils/integer';
 
 export const MAX_TEXT_BYTES = 500;
+/** What that text makes under the smallest key. */
+export const MAX_BLOCKS = 4 * MAX_TEXT_BYTES;
 
 /** The bits in a full block: whole bytes where n allows, else 4 or 2. For n ≥ 4. */
 export function blockBits(n: Z.Integer): number {
@@ -58,6 +60,7 @@ export function blocksToText(blocks: Z.Integer[], n: Z.Integer): string | undefi
 }
 
 /** The numbers in a typed list. A comma before exactly three digits groups; any other separates. */
-export function splitBlockList(text: string): string[] {
-  return text.split(/[\s;[\]]+|,(?!\d{3}(?!\d))/).filter(Boolean);
+export function splitBlockList(list: string): { text: string; offset: number }[] {
+  const spaced = list.replace(/[;[\]]|,(?!\d{3}(?!\d))/g, ' ');
+  return Array.from(spaced.matchAll(/\S+/g), ({ 0: text, index }) => ({ text, offset: index }));
 }

@@ -12,6 +12,8 @@ import { primesDividing, smallPrimes } from './small-primes';
 
 export const DEFAULT_ROUNDS = 20;
 const QUICK_TRIAL_LIMIT = 1000;
+/** Trial division alone settles every n below this. */
+export const PROVED_BELOW = QUICK_TRIAL_LIMIT ** 2;
 
 export type Primality =
   | { kind: 'belowTwo' }
@@ -51,7 +53,7 @@ export function testPrimality(n: Z.Integer, random: Random, rounds = DEFAULT_ROU
   if (Z.compare(n, 2n) < 0) return { kind: 'belowTwo' };
   const [factor] = primesDividing(n, smallPrimes(QUICK_TRIAL_LIMIT));
   if (factor !== undefined && !Z.equals(factor, n)) return { kind: 'hasFactor', factor };
-  if (Z.toNumber(n) < QUICK_TRIAL_LIMIT ** 2) return { kind: 'prime' };
+  if (Z.toNumber(n) < PROVED_BELOW) return { kind: 'prime' };
   const witness = findWitness(n, random, rounds);
   return witness === undefined
     ? { kind: 'probablePrime', rounds }

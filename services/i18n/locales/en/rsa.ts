@@ -230,6 +230,7 @@ export const rsa = {
     tamper: 'Change the message',
     valid: 'Valid: the signature gives exactly this message.',
     invalid: 'Not valid: the signature belongs to a different message.',
+    wrongLength: 'Not valid: the message and the signature have different numbers of blocks.',
     invalidBlock: 'Not valid: the message and the signature disagree at block {{block}}.',
   },
   break: {

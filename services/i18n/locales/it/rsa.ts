@@ -234,6 +234,7 @@ export const rsa: Translation<typeof english> = {
     tamper: 'Altera il messaggio',
     valid: 'Firma valida: restituisce proprio questo messaggio.',
     invalid: 'Firma non valida: appartiene a un altro messaggio.',
+    wrongLength: 'Firma non valida: non ha lo stesso numero di blocchi del messaggio.',
     invalidBlock: 'Firma non valida: non corrisponde al messaggio nel blocco {{block}}.',
   },
   break: {

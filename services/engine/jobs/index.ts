@@ -1,0 +1,11 @@
+import type { JobType } from '@/types/jobs';
+
+import { calculatorHandlers } from './calculator';
+import type { Handlers } from './context';
+import { rsaHandlers } from './rsa';
+
+/** One handler for each job in types/jobs.ts, one file for each feature. */
+export const handlers: Handlers<JobType> = {
+  ...calculatorHandlers,
+  ...rsaHandlers,
+};
