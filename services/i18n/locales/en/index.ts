@@ -1,3 +1,4 @@
+import { calculator } from './calculator';
 import { common } from './common';
 import { errors } from './errors';
 import { number } from './number';
@@ -6,6 +7,7 @@ import { steps } from './steps';
 import { tools } from './tools';
 
 export const en = {
+  calculator,
   common,
   errors,
   number,

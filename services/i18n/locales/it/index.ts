@@ -1,5 +1,6 @@
 import type { en } from '../en';
 import type { Translation } from '../../translation';
+import { calculator } from './calculator';
 import { common } from './common';
 import { errors } from './errors';
 import { number } from './number';
@@ -8,6 +9,7 @@ import { steps } from './steps';
 import { tools } from './tools';
 
 export const it: Translation<typeof en> = {
+  calculator,
   common,
   errors,
   number,

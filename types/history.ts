@@ -1,0 +1,45 @@
+import type { AngleUnit, Recipe, ValueSummary } from './value';
+
+export type HistoryKind =
+  'calc' | 'sequence' | 'numberTheory' | 'matrix' | 'finance' | 'conversion';
+
+/** How a stored result is written: `-12`, `p/q`, a rounded decimal with a point, or a tool's text. */
+export type ResultForm = ValueSummary['kind'] | 'text';
+
+export interface Tag {
+  name: string;
+  color: string;
+}
+
+/** What a list needs of an entry. Its size does not depend on the size of the calculation. */
+export interface HistoryRow {
+  id: string;
+  kind: HistoryKind;
+  createdAt: string;
+  durationMs: number;
+  starred: boolean;
+  tags: Tag[];
+  /** Both previews are the start of the text, and end in "…" when there is more. */
+  expressionPreview: string;
+  resultPreview: string;
+  form: ResultForm;
+  /** Of the true result, even when it is stored truncated; 0 for text. */
+  digitCount: number;
+  /** Only the first digits are stored, followed by "…". The recipe gives the rest. */
+  truncated: boolean;
+  /** Absent for text. */
+  angle?: AngleUnit;
+}
+
+export interface HistoryEntry extends HistoryRow {
+  expression: string;
+  resultDecimal: string;
+  /** Absent for text, which cannot be reopened in the Calculator. */
+  recipe?: Recipe;
+}
+
+/**
+ * `unavailable`: the database did not open, as in a second browser tab.
+ * `writeFailed`: it opened but the entry could not be written, as on a full disk.
+ */
+export type SaveFailure = 'unavailable' | 'writeFailed';
