@@ -8,7 +8,7 @@ import { fonts } from './tokens';
 
 const FILES = {
   // The face without ligatures: phones ignore the style that would turn them off, and fuse "!!".
-  [fonts.mono]: require('@/assets/fonts/JetBrainsMono-NoLigatures.ttf'),
+  [fonts.mono]: require('@/assets/fonts/JetBrainsMono-NoLigatures.ttf') as number,
   [fonts.condensed]: BarlowCondensed_600SemiBold,
   [fonts.prose]: Barlow_400Regular,
   [fonts.strong]: Barlow_600SemiBold,

@@ -11,6 +11,7 @@ export const CoveredEdge = createContext<'bottom' | 'left' | null>(null);
 
 export interface PageProps {
   title: string;
+  keepCase?: boolean;
   /** Leaves the header out, for a page that needs the height. */
   hideHeader?: boolean;
   leading?: ReactNode;
@@ -33,6 +34,7 @@ export interface PageProps {
 /** A whole-window layout: safe areas, header, scrolling and room for the keyboard. */
 export function Page({
   title,
+  keepCase,
   hideHeader,
   leading,
   actions,
@@ -76,6 +78,7 @@ export function Page({
               <Text
                 variant="title"
                 level={1}
+                keepCase={keepCase}
                 style={[styles.title, !leading && { marginLeft: space.md }]}
               >
                 {title}

@@ -1,1 +1,7 @@
 export * from './digits';
+export * from './fit';
+export * from './pieces';
+export * from './rows';
+export * from './scroll-map';
+export * from './spoken';
+export * from './value-layout';

@@ -1,0 +1,9 @@
+export { BasePanel } from './BasePanel';
+export { BaseSelector } from './BaseSelector';
+export { DigitViewer } from './DigitViewer';
+export { DimensionLine } from './DimensionLine';
+export { NumberField } from './NumberField';
+export { useDigitActions } from './useDigitActions';
+export { useNumberStyle } from './useNumberStyle';
+export { useSpokenValue } from './useSpokenValue';
+export { ValueView } from './ValueView';
