@@ -1,0 +1,78 @@
+import { CalcError } from '@/utils/errors';
+import type { Integer } from '@/utils/integer';
+import { spend } from '@/utils/meter';
+import type { Rational } from '@/utils/rational';
+import * as R from '@/utils/real';
+import type { Value } from '@/utils/real';
+
+import { literal, NEGATED_POWER_MOD, OPERATIONS, POWER_MOD, type Environment } from './operations';
+import { Plan, type Planned } from './plan';
+import { isOperation, type OperationNode, type SyntaxNode } from './syntax';
+
+export interface EvaluationContext extends Environment {
+  ans?: Value;
+  /** The values of the variables that the parser was told to allow. */
+  variables?: Readonly<Record<string, Value>>;
+  /** A longer result or intermediate throws NeedsConfirmation. Left out once confirmed. */
+  maxDigits?: number;
+}
+
+const NODE_COST = 200;
+
+/** The power in `a^k mod m` or `-a^k mod m`, whose operands stand in for it. */
+function modularPower(node: OperationNode): { power: OperationNode; negated: boolean } | undefined {
+  if (node.name !== 'mod') return undefined;
+  let negated = false;
+  let [left] = node.operands;
+  while (left.kind === 'operation' && left.name === 'negate') {
+    [left] = left.operands;
+    negated = !negated;
+  }
+  return isOperation(left, 'power') ? { power: left, negated } : undefined;
+}
+
+function operandsOf(node: SyntaxNode): readonly SyntaxNode[] {
+  if (node.kind !== 'operation') return [];
+  const modular = modularPower(node);
+  return modular ? [...modular.power.operands, node.operands[1]] : node.operands;
+}
+
+function planOperation(plan: Plan, node: OperationNode, operands: Planned[]): Planned {
+  const { name, position } = node;
+  if (name === 'add' || name === 'multiply') {
+    // A balanced tree keeps operands of like size, so a long chain is not quadratic.
+    const combine = (from: number, to: number): Planned => {
+      if (to - from === 1) return operands[from];
+      const middle = (from + to + 1) >> 1;
+      return plan.apply(OPERATIONS[name], [combine(from, middle), combine(middle, to)], position);
+    };
+    return combine(0, operands.length);
+  }
+  const modular = modularPower(node);
+  if (!modular) return plan.apply(OPERATIONS[name], operands, position);
+  return plan.apply(modular.negated ? NEGATED_POWER_MOD : POWER_MOD, operands, position);
+}
+
+/** Throws NeedsConfirmation, or CalcError with the position of the operator at fault. */
+export function evaluate(tree: SyntaxNode, context: EvaluationContext): Value {
+  const plan = new Plan(context, context.maxDigits ?? Infinity);
+  const planNode = (node: SyntaxNode, operands: Planned[]): Planned => {
+    spend(NODE_COST);
+    if (node.kind === 'operation') return planOperation(plan, node, operands);
+    if (node.kind === 'number') return plan.apply(literal(node), operands, node.position);
+    const isAns = node.name === 'ans';
+    const value = isAns ? context.ans : context.variables?.[node.name];
+    if (!value)
+      throw new CalcError(isAns ? 'noAnswer' : 'unknownName', { position: node.position });
+    return value;
+  };
+  return plan.evaluate(() => R.foldTree(tree, operandsOf, planNode));
+}
+
+/** As `evaluate`, and throws `notInteger`. */
+export const evaluateInteger = (tree: SyntaxNode, context: EvaluationContext): Integer =>
+  R.requireInteger(evaluate(tree, context));
+
+/** As `evaluate`, and throws `notExact`. */
+export const evaluateRational = (tree: SyntaxNode, context: EvaluationContext): Rational =>
+  R.requireExact(evaluate(tree, context));
