@@ -7,12 +7,15 @@ import type { DigitActions } from './useDigitActions';
 
 interface ActionButtonProps {
   actions: DigitActions;
-  /** The value's name, to tell its button from those of other values. */
-  name?: string;
   testID?: string;
 }
 
-export function CopyButton({ actions, name, testID }: ActionButtonProps): ReactElement {
+/** `name` is the value's, to tell its button from those of other values. */
+export function CopyButton({
+  actions,
+  name,
+  testID,
+}: ActionButtonProps & { name?: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <IconButton
@@ -26,14 +29,13 @@ export function CopyButton({ actions, name, testID }: ActionButtonProps): ReactE
   );
 }
 
-export function ReadButton({ actions, name, testID }: ActionButtonProps): ReactElement {
+export function ReadButton({ actions, testID }: ActionButtonProps): ReactElement {
   const { t } = useTranslation();
-  const start = name ? t('number.readAllNamed', { name }) : t('number.readAll');
   return (
     <IconButton
       icon={actions.reading ? 'stop' : 'volume-high'}
       tone={actions.reading ? 'text' : 'muted'}
-      label={actions.reading ? t('number.stopReading') : start}
+      label={actions.reading ? t('number.stopReading') : t('number.readAll')}
       testID={testID}
       onPress={actions.toggleReading}
     />

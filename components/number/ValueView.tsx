@@ -96,7 +96,7 @@ function Shown({
       </View>
       <Row>
         <Measure {...{ summary, base, showBits }} countTestID={hero ? 'digit-count' : undefined} />
-        {long && <ReadButton actions={actions} name={name} testID={partID('read')} />}
+        {long && hero && <ReadButton actions={actions} testID={partID('read')} />}
         {(long || hero) && (
           <IconButton
             icon="arrow-expand"

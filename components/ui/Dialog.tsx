@@ -44,7 +44,7 @@ export function Dialog({
             flush
             title={title}
             testID={testID}
-            onAccessibilityEscape={onClose}
+
             style={styles.sheet}
           >
             <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">

@@ -22,7 +22,7 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactElemen
       aria-label={label}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>
+      <SafeAreaProvider onAccessibilityEscape={onClose}>
         <CoveredEdge value={null}>{children}</CoveredEdge>
       </SafeAreaProvider>
     </Modal>

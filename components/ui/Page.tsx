@@ -9,6 +9,9 @@ import { Text } from './Text';
 /** The edge where a tab bar already keeps content clear of the system's bars. */
 export const CoveredEdge = createContext<'bottom' | 'left' | null>(null);
 
+/** A title starts large and never scrolls away, so it grows less than other text. */
+const LARGEST_TITLE = 1.3;
+
 export interface PageProps {
   title: string;
   keepCase?: boolean;
@@ -78,6 +81,7 @@ export function Page({
               <Text
                 variant="title"
                 level={1}
+                maxFontSizeMultiplier={LARGEST_TITLE}
                 keepCase={keepCase}
                 style={[styles.title, !leading && { marginLeft: space.md }]}
               >

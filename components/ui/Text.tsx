@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type TextVariant } from '@/components/theme';
+import { typeStyle, useTheme, type TextVariant } from '@/components/theme';
 
 export type Tone = 'text' | 'muted' | 'danger' | 'success' | 'accentInk' | 'onAccent';
 
@@ -24,13 +24,15 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { type, colors } = useTheme();
+  const { type, colors, fontScale } = useTheme();
+  // Browsers know nothing of this limit, which phones apply themselves.
+  const limit = Platform.OS === 'web' && props.maxFontSizeMultiplier;
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
       style={[
-        type[variant],
+        limit && limit < fontScale ? typeStyle(variant, limit) : type[variant],
         { color: colors[tone], textAlign: align },
         keepCase && { textTransform: 'none' },
         style,

@@ -6,7 +6,7 @@ import { ELLIPSIS, GROUP_SIZE, MARKS, splitGroups, type NumberStyle } from './di
 
 /** Parts groups in bases other than ten. It is drawn as empty space, not as a character. */
 export const GAP = ' ';
-export const GAP_WIDTH = 0.5;
+export const GAP_WIDTH = 0.75;
 
 /** The places that still show after a whole part that is itself cut. */
 const FEW_PLACES = 3;

@@ -44,7 +44,6 @@ export const number = {
   shareFailed: 'Could not make the file. Free some space and try again.',
   preparing: 'Preparing the digits…',
   readAll: 'Read all digits',
-  readAllNamed: 'Read all digits: {{name}}',
   stopReading: 'Stop reading',
   speechFailed: 'Could not read aloud. Check that a voice is installed on this device.',
   viewer: {

@@ -46,7 +46,6 @@ export const number: typeof english = {
   shareFailed: 'Impossibile creare il file. Libera un po’ di spazio e riprova.',
   preparing: 'Preparo le cifre…',
   readAll: 'Leggi tutte le cifre',
-  readAllNamed: 'Leggi tutte le cifre: {{name}}',
   stopReading: 'Interrompi la lettura',
   speechFailed: 'Impossibile leggere ad alta voce. Verifica che sia installata una voce.',
   viewer: {
