@@ -1,0 +1,102 @@
+import type { Base } from '@/types/value';
+import { CalcError } from '@/utils/errors';
+
+import { inRadix } from './large/convert';
+import { largeFromBigInt, largeToBigInt, radixFor } from './large/digits';
+import { DECIMAL, leadingValue, type Large, type Radix } from './large/large';
+import { compileKernels, hasKernels } from './runtime';
+import { thresholds } from './thresholds';
+
+/**
+ * A bigint always has at most `bigintBits` bits, and a Large always has at least 4,000. Between
+ * the two a value may be either, which spares a conversion where results hover at the boundary.
+ */
+export type Integer = bigint | Large;
+
+/** No Integer has more decimal digits than this; operations past it throw `tooLarge`. */
+export const MAX_DIGITS = 100_000_000;
+
+const MIN_LARGE_LIMBS = 252;
+
+/** Without kernels: the product of two still fits Hermes' cap of 65,536 bits. */
+let bigintBits = 32_000;
+let upper = 1n << BigInt(bigintBits);
+let lower = -upper;
+let workingRadix: Radix = DECIMAL;
+
+/** Call once, before any arithmetic. Until then, large values throw `needsWebAssembly`. */
+export function installKernels(wasm: BufferSource): void {
+  compileKernels(wasm);
+  bigintBits = thresholds.bigintBits;
+  upper = 1n << BigInt(bigintBits);
+  lower = -upper;
+}
+
+/**
+ * Runs `work` with large values computed in the radix that prints in `base` with no conversion.
+ * The default is decimal. Only speed depends on it.
+ */
+export function workingInBase<T>(base: Base, work: () => T): T {
+  const outer = workingRadix;
+  workingRadix = radixFor(base);
+  try {
+    return work();
+  } finally {
+    workingRadix = outer;
+  }
+}
+
+export function workingBase(): 2 | 10 {
+  return workingRadix === DECIMAL ? 10 : 2;
+}
+
+export function fitsBigInt(bits: number): boolean {
+  return bits <= bigintBits;
+}
+
+/** Refuses, before any work, a result whose magnitude is about 10^log. */
+export function checkSize(log: number): void {
+  if (log >= MAX_DIGITS) throw new CalcError('tooLarge');
+  if (!hasKernels() && !fitsBigInt(log * Math.log2(10))) throw new CalcError('needsWebAssembly');
+}
+
+export function toLarge(x: Integer): Large {
+  if (typeof x !== 'bigint') return inRadix(x, workingRadix);
+  if (!hasKernels()) throw new CalcError('needsWebAssembly');
+  return largeFromBigInt(x, workingRadix);
+}
+
+export function fromLarge(x: Large): Integer {
+  return x.limbs.length < MIN_LARGE_LIMBS || !hasKernels() ? fromBigInt(largeToBigInt(x)) : x;
+}
+
+export function fromBigInt(x: bigint): Integer {
+  return x < upper && x > lower ? x : toLarge(x);
+}
+
+/** For values known to fit the runtime's own BigInt. */
+export function toBigInt(x: Integer): bigint {
+  return typeof x === 'bigint' ? x : largeToBigInt(x);
+}
+
+export function fromNumber(n: number): Integer {
+  return BigInt(n);
+}
+
+/** The nearest double, or ±Infinity. */
+export function toNumber(x: Integer): number {
+  if (typeof x === 'bigint') return Number(x);
+  return x.negative ? -Infinity : Infinity;
+}
+
+/** log10 of the magnitude, to about 14 digits; −Infinity for 0. Constant time on large values. */
+export function log10(x: Integer): number {
+  if (typeof x !== 'bigint') {
+    return Math.log10(leadingValue(x, 5)) + (x.limbs.length - 5) * Math.log10(x.radix);
+  }
+  const near = Math.abs(Number(x));
+  if (near < Infinity) return Math.log10(near);
+  // Too long for a double: take away 960 bits at a time, or 15 times that.
+  const shift = x >> 15_360n === (x < 0n ? -1n : 0n) ? 960 : 14_400;
+  return log10(x >> BigInt(shift)) + shift * Math.log10(2);
+}

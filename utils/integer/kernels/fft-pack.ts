@@ -1,0 +1,68 @@
+// Between limbs and the points of a transform. With V points, the 4V real coefficients x are read
+// as the complex polynomial Σ (x[j] + i·x[j + 2V])·X^j modulo X^2V − i. The two lanes hold its
+// remainders modulo X^V ∓ √i, so that no later pass has to move data between lanes.
+import { add, dot, mul, splatLimb, sub, swap } from './simd';
+
+/** Moves limbs from [0, radix) to [−radix/2, radix/2], which keeps the sums of products small. */
+function balance(limbs: usize, count: usize, radix: i32): void {
+  const base = i32x4.splat(radix);
+  const half = i32x4.splat((radix >> 1) - 1);
+  for (let p = limbs + (count & ~3) * 4; p >= limbs; p -= 16) {
+    const x = v128.load(p);
+    const lowered = i32x4.sub(x, v128.and(base, i32x4.gt_s(x, half)));
+    v128.store(p, i32x4.sub(lowered, i32x4.gt_s(v128.load(p - 4), half)));
+  }
+}
+
+/** Loads `count` limbs, times `sign`, as `points` points. It overwrites limbs −1 to 4·points. */
+export function pack(
+  out: usize,
+  points: usize,
+  limbs: usize,
+  count: usize,
+  radix: i32,
+  sign: f64,
+): void {
+  const quarter = points * 4;
+  store<i32>(limbs - 4, 0);
+  memory.fill(limbs + count * 4, 0, (quarter - count) * 4);
+  balance(limbs, count, radix);
+  const unit = f64x2.splat(sign);
+  const root = f64x2(sign * Math.SQRT1_2, -sign * Math.SQRT1_2);
+  for (let p = limbs, end = limbs + quarter; p < end; p += 4, out += 32) {
+    const second = splatLimb(p + quarter);
+    const fourth = splatLimb(p + quarter * 3);
+    v128.store(out, dot(unit, splatLimb(p), root, sub(second, fourth)));
+    v128.store(out, dot(unit, splatLimb(p + quarter * 2), root, add(second, fourth)), 16);
+  }
+}
+
+/**
+ * Undoes `pack` in place: point j becomes the whole numbers nearest to coefficients j, j + V,
+ * j + 2V and j + 3V, times `scale`. Returns the farthest that any was from a whole number, or ½
+ * if one is so large that its distance says nothing.
+ */
+export function unpack(p: usize, points: usize, scale: f64): f64 {
+  const half = f64x2.splat(scale / 2);
+  const root = f64x2.splat((scale / 2) * Math.SQRT1_2);
+  const flip = f64x2(1, -1);
+  let distance = f64x2.splat(0);
+  let largest = distance;
+  for (const end = p + points * 32; p < end; p += 32) {
+    const re = v128.load(p);
+    const im = v128.load(p, 16);
+    const left = v128.shuffle<f64>(re, im, 0, 2);
+    const right = v128.shuffle<f64>(re, im, 1, 3);
+    const difference = sub(left, right);
+    const even = mul(add(left, right), half);
+    const odd = mul(add(difference, mul(swap(difference), flip)), root);
+    const x = f64x2.nearest(even);
+    const y = f64x2.nearest(odd);
+    distance = f64x2.pmax(distance, f64x2.pmax(f64x2.abs(sub(x, even)), f64x2.abs(sub(y, odd))));
+    largest = f64x2.pmax(largest, f64x2.pmax(f64x2.abs(x), f64x2.abs(y)));
+    v128.store(p, v128.shuffle<f64>(x, y, 0, 2));
+    v128.store(p, v128.shuffle<f64>(x, y, 1, 3), 16);
+  }
+  if (max(f64x2.extract_lane(largest, 0), f64x2.extract_lane(largest, 1)) > 5e14) return 0.5;
+  return max(f64x2.extract_lane(distance, 0), f64x2.extract_lane(distance, 1));
+}

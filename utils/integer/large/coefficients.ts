@@ -1,0 +1,23 @@
+// Between limbs and the arrays of doubles that the schoolbook kernels work on.
+import type { Workspace } from '../runtime';
+import { large, type Large, type Radix } from './large';
+
+/** The zeros that the kernels need on either side of an array. */
+export const MARGIN = 16;
+
+export function writeCoefficients(space: Workspace, { limbs }: Large): number {
+  const staged = space.allocate(limbs.length * 4);
+  const at = space.zeros(limbs.length, MARGIN);
+  space.write(staged, limbs);
+  space.ints[staged / 4 + limbs.length] = 0;
+  space.kernels.widen(at, staged, limbs.length);
+  return at;
+}
+
+/** The signed number whose magnitude fits `count` limbs and whose coefficients are at `at`. */
+export function readCoefficients(space: Workspace, at: number, count: number, radix: Radix): Large {
+  const quarter = Math.ceil(count / 4);
+  const staged = space.allocate(quarter * 16);
+  const negative = space.kernels.carry(staged, at, quarter, 8, quarter * 8, radix);
+  return large(radix, space.read(staged, count), negative !== 0);
+}

@@ -1,0 +1,72 @@
+import { CalcError } from '@/utils/errors';
+
+import { thresholds } from '../thresholds';
+import { add, addInto } from './add';
+import { large, shiftLimbs, single, slice, zeroLimbs, type Large } from './large';
+import { trySumsByFft, type Term } from './multiply-fft';
+import { multiplySchoolbook } from './multiply-schoolbook';
+
+/** A factor this many times longer than the other is cut into pieces about that long. */
+const LOPSIDED = 5;
+const MIN_PIECE_LIMBS = 4096;
+const HALF_LIMB_BITS = 8;
+
+/**
+ * A product whose check failed, as for operands that repeat one extreme limb. Writing a's limbs as
+ * 256·high + low gives two products with a hundredth of the rounding error; if need be, b's follow.
+ */
+function multiplyNarrower(a: Large, b: Large, splits = 1): Large {
+  if (splits > 2) throw new CalcError('internal');
+  const [high, low] = [
+    a.limbs.map((limb) => limb >> HALF_LIMB_BITS),
+    a.limbs.map((limb) => limb & ((1 << HALF_LIMB_BITS) - 1)),
+  ].map((limbs) => {
+    const half = large(a.radix, limbs, a.negative);
+    return trySumsByFft([[[half, b]]])[0] ?? multiplyNarrower(b, half, splits + 1);
+  });
+  return add(multiply(high, single(a.radix, 1 << HALF_LIMB_BITS)), low);
+}
+
+function isShort(x: Large): boolean {
+  return x.limbs.length < thresholds.fftLimbs;
+}
+
+/** Each sum of products, for factors of like lengths. Recurring factors are transformed once. */
+export function sumsOfProducts(sums: readonly (readonly Term[])[]): Large[] {
+  const long = sums.filter((terms) => !terms.some(([a, b]) => isShort(a) || isShort(b)));
+  const results = long.length > 0 ? trySumsByFft(long) : [];
+  let next = 0;
+  return sums.map(
+    (terms) =>
+      (terms === long[next] ? results[next++] : undefined) ??
+      terms.map(([a, b]) => multiply(a, b)).reduce(add),
+  );
+}
+
+function multiplyInPieces(long: Large, short: Large, pieceLimbs: number): Large {
+  const count = Math.ceil(long.limbs.length / pieceLimbs);
+  const step = Math.ceil(long.limbs.length / count);
+  const pieces = Array.from({ length: count }, (_, i) => slice(long, i * step, (i + 1) * step));
+  const total = new Int32Array(long.limbs.length + short.limbs.length);
+  sumsOfProducts(pieces.map((piece) => [[piece, short]])).forEach(({ limbs }, i) => {
+    const overlap = total.slice(i * step, i * step + Math.min(short.limbs.length, limbs.length));
+    total.set(limbs, i * step);
+    addInto(total, i * step, overlap, long.radix);
+  });
+  return large(long.radix, total, long.negative !== short.negative);
+}
+
+export function multiply(a: Large, b: Large): Large {
+  if (a.limbs.length < b.limbs.length) return multiply(b, a);
+  if (b.limbs.length === 0) return b;
+  // Powers of the radix, and factorials, end in many zeros. A few are not worth a copy.
+  const zeros = zeroLimbs(a) + zeroLimbs(b);
+  if (zeros * 16 > b.limbs.length) {
+    const left = slice(a, zeroLimbs(a));
+    return shiftLimbs(multiply(left, a === b ? left : slice(b, zeroLimbs(b))), zeros);
+  }
+  const pieceLimbs = Math.max(MIN_PIECE_LIMBS, b.limbs.length * LOPSIDED);
+  if (a.limbs.length > pieceLimbs) return multiplyInPieces(a, b, pieceLimbs);
+  if (isShort(b)) return multiplySchoolbook(a, b);
+  return trySumsByFft([[[a, b]]])[0] ?? multiplyNarrower(a, b);
+}
