@@ -31,7 +31,6 @@ export interface SearchOutline {
 /** A finished search, which tried start, start + 2, and so on. */
 export interface SearchRecord extends SearchOutline {
   kind: 'searched';
-  bits: number;
   start: Digits;
   /** The base that exposed each candidate that failed Miller-Rabin, in order. */
   witnesses: Digits[];
@@ -43,13 +42,14 @@ export type PrimeOrigin = SearchRecord | { kind: 'proved' } | { kind: 'tested' }
 /** A key with the working of its steps. It is held in memory and nowhere else. */
 export interface KeyReport {
   numbers: KeyNumbers;
+  bits: Record<PrimeName | 'n', number>;
   origins: Record<PrimeName, PrimeOrigin>;
   /** Pairs of primes thrown away because e divided their φ(n). */
   discardedPairs: number;
   /** The last row of the extended Euclid table: gcd = x·φ(n) + y·e. */
   bezout: Record<'gcd' | 'x' | 'y', Digits>;
-  /** e·d = multiple·φ(n) + remainder. */
-  check: Record<'multiple' | 'remainder', Digits>;
+  /** e·d = product = multiple·φ(n) + remainder. */
+  check: Record<'product' | 'multiple' | 'remainder', Digits>;
   carmichael: Record<'lambda' | 'dLambda', Digits>;
   /** Rho needs about 10^rhoStepsLog10 steps to find the smaller prime. */
   attack: { feasible: boolean; rhoStepsLog10: number };

@@ -32,14 +32,16 @@ const numbersOf = ({ p, q, n, phi, e, d }: RsaKey): KeyNumbers => toDigits({ p, 
 
 function reportOn(key: RsaKey, origins: KeyReport['origins'], discardedPairs = 0): KeyReport {
   const { r, x, y } = key.euclid[key.euclid.length - 1];
-  const [multiple, remainder] = Z.divMod(Z.mul(key.e, key.d), key.phi);
+  const product = Z.mul(key.e, key.d);
+  const [multiple, remainder] = Z.divMod(product, key.phi);
   const smaller = Z.compare(key.p, key.q) < 0 ? key.p : key.q;
   return {
     numbers: numbersOf(key),
+    bits: { p: Z.bitLength(key.p), q: Z.bitLength(key.q), n: Z.bitLength(key.n) },
     origins,
     discardedPairs,
     bezout: toDigits({ gcd: r, x, y }),
-    check: toDigits({ multiple, remainder }),
+    check: toDigits({ product, multiple, remainder }),
     carmichael: toDigits(carmichael(key)),
     attack: {
       feasible: Z.bitLength(smaller) <= BREAKABLE_PRIME_BITS,
@@ -61,7 +63,6 @@ function recordOf(search: PrimeSearch, bits: number): SearchRecord {
   return {
     ...outline(search, bits),
     kind: 'searched',
-    bits,
     start: Z.toString(search.start),
     witnesses: search.fates.flatMap((fate) =>
       fate !== 'prime' && 'witness' in fate ? [Z.toString(fate.witness)] : [],

@@ -1,5 +1,5 @@
 import type { TypedExpression } from '@/types/calculator-jobs';
-import type { JobType } from '@/types/jobs';
+import type { JobInput, JobOutput, JobType } from '@/types/jobs';
 import type { Exchange, MessageForm, MessageProblem } from '@/types/rsa';
 import {
   blockBits,
@@ -86,8 +86,8 @@ function exchange(
 
 /** Raises each block of a message to one exponent of the key, and then to the other. */
 const roundTrip =
-  (there: 'e' | 'd', home: 'e' | 'd'): Handlers<'rsaEncrypt'>['rsaEncrypt'] =>
-  ({ key, form, message }, context) => {
+  (there: 'e' | 'd', home: 'e' | 'd') =>
+  ({ key, form, message }: JobInput<'rsaEncrypt'>, context: Reader): JobOutput<'rsaEncrypt'> => {
     const { n, ...exponents } = toIntegers(key);
     const read = readBlocks(context, 'message', message, form, n);
     if (!Array.isArray(read)) return { problem: read };

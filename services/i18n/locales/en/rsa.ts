@@ -1,6 +1,7 @@
 export const rsa = {
   title: 'RSA',
   learningOnly: 'For learning only. Keys are never saved.',
+  cancelled: 'Cancelled before it finished.',
   intro: {
     title: 'A lock anyone can close',
     message:
@@ -12,10 +13,8 @@ export const rsa = {
     random: 'Random',
     own: 'My own numbers',
     size: 'Size of n in bits',
-    bits: '{{bits}} bits',
     generate: 'Generate a key',
     generating: 'Searching for primes',
-    cancelled: 'The search was cancelled, so no key was made.',
     p: 'First prime, p',
     q: 'Second prime, q',
     e: 'Public exponent, e',
@@ -62,6 +61,8 @@ export const rsa = {
     n: {
       title: 'Multiply them: the modulus n',
       why: 'Everyone may see n. Multiplying took an instant, but nobody knows a quick way back from a large n to p and q.',
+      working: 'The size of the key',
+      size: 'A key’s size is the number of bits in n. A product has as many bits as its two factors together, or one fewer: here {{p}} and {{q}} bits give {{n}}.',
     },
     phi: {
       title: 'Compute φ(n)',
@@ -89,7 +90,7 @@ export const rsa = {
       title: 'Check: e·d mod φ = {{remainder}}',
       why: 'So e × d is one more than a multiple of φ(n). Powers repeat every φ(n) steps, so raising to e and then to d is the same as raising to 1: the message comes back.',
       working: 'The division in full',
-      division: 'k is the number of times that φ(n) goes into e × d.',
+      division: 'Call the product z. φ(n) goes into it k times, with 1 left over.',
     },
     keys: {
       title: 'The key pair',
@@ -103,21 +104,20 @@ export const rsa = {
     checked: 'How {{name}} was checked',
     live: 'Search for {{name}}',
     method:
-      'A random odd number of {{bits}} bits was drawn, with its top two bits set so that n comes out at full size. From there, each odd number was tried in turn.',
+      'The start, a, is a random odd number of {{bits}} bits, with its top two bits set so that n comes out at full size. From there, each odd number was tried in turn.',
     candidates: 'Candidates tried',
     sieved: 'Divisible by a prime below {{limit, grouped}}',
     failed: 'Failed Miller-Rabin',
     passed: 'Passed all {{rounds}} rounds',
     bound:
       'Each round of Miller-Rabin picks a random base and checks a property that every prime has. A composite slips through one round at most one time in four, so the chance that it passes all {{rounds}} is under one in a trillion:',
-    error: 'error',
     proved: 'No smaller prime divides {{name}}, so it is certainly prime.',
     tested: '{{name}} has no small factor and passed {{rounds}} rounds of Miller-Rabin.',
     table: 'Every candidate',
     ending: 'Ends in',
     outcome: 'Outcome',
-    factor: 'factor {{factor}}',
-    witness: 'witness {{witness}}',
+    factor: 'factor',
+    witness: 'witness',
     prime: 'prime',
   },
   table: {
@@ -128,13 +128,13 @@ export const rsa = {
     previous: 'Previous: {{what}}',
     next: 'Next: {{what}}',
     range: 'Enter a number from 1 to {{total, grouped}}.',
-    cancelled: 'Cancelled.',
   },
   euclid: {
     working: 'The extended Euclid table',
     method:
       'Start with φ(n) and e. Each new row is the row two above, minus k times the row above, with k as large as fits. Every row keeps r = x × φ(n) + y × e. Stop when r is 1.',
     given: 'The first two rows only write φ(n) and e in that form.',
+    quotient: 'k is how many whole times the r of row {{newer}} goes into the r of row {{older}}.',
     last: 'The last row says that y × e is 1 more than a multiple of φ(n).',
     negative: 'This y is negative. Adding φ(n) changes nothing mod φ(n), and gives d.',
     positive: 'This y is already between 0 and φ(n), so it is d.',
@@ -152,8 +152,7 @@ export const rsa = {
       'The full power is never built. Start from 1 and read {{exponent}} in binary from the left. At each bit, square; if the bit is 1, also multiply by {{base}}. Reduce mod n every time.',
     bit: 'Bit',
     squared: 'Squared',
-    multiplied: '× {{base}}',
-    spokenMultiplied: 'Times {{base}}',
+    multiplied: 'Times {{base}}',
     zero: 'This bit is 0, so squaring is all.',
     one: 'This bit is 1, so square and then multiply.',
   },
@@ -175,8 +174,8 @@ export const rsa = {
     form: 'Kind of message',
     number: 'Number',
     text: 'Text',
-    message: 'Message, m',
-    messageText: 'Message',
+    message: { number: 'Message, m', text: 'Message' },
+    cipher: { number: 'Ciphertext, c', text: 'Ciphertext blocks' },
     range: 'A whole number from 0 to n − 1.',
     sample: 'Hi!',
     padding: {
@@ -201,14 +200,14 @@ export const rsa = {
     action: 'Encrypt and decrypt',
     title: 'Encrypt with the public key',
     why: 'Anyone can do this, since it needs only n and e. The result c is the ciphertext.',
+    quoted: '“{{text}}”',
     copyAll: 'Copy the whole ciphertext',
     same: 'Decryption gave back {{message}}, the message you started with.',
     unchanged:
       'This m encrypts to itself. Every key leaves a few numbers unchanged, 0, 1 and n − 1 among them.',
   },
   decrypt: {
-    cipher: 'Ciphertext, c',
-    cipherList: 'Ciphertext blocks',
+    action: 'Decrypt',
     listHint: 'One number for each block, separated by spaces.',
     title: 'Decrypt with the private key',
     why: 'Only the holder of d can do this. Raising to d undoes raising to e.',
@@ -224,14 +223,14 @@ export const rsa = {
     verify: 'Verify with the public key',
     verifyWhy:
       'The receiver raises s to e and compares the result v with the message that arrived. Change either one and see.',
-    received: 'Message received',
-    signature: 'Signature received',
-    action: 'Verify',
+    action: 'Sign',
+    received: { message: 'Message received, m', signature: 'Signature received, s' },
+    check: 'Verify',
     tamper: 'Change the message',
     valid: 'Valid: the signature gives exactly this message.',
-    invalid: 'Not valid: the signature belongs to a different message.',
+    differs: 'Not valid: the signature belongs to a different message.',
     wrongLength: 'Not valid: the message and the signature have different numbers of blocks.',
-    invalidBlock: 'Not valid: the message and the signature disagree at block {{block}}.',
+    block: 'Block {{block}} of {{total}}:',
   },
   break: {
     intro:
@@ -246,10 +245,12 @@ export const rsa = {
     done: 'Broken: this is the private exponent d, found from the public key alone.',
     tooLarge: 'This key is too large to break here',
     reason:
-      'Pollard’s rho needs about as many steps as the square root of the smaller prime: here about {{steps}}. This tool stops at a few million, enough for an n of about 80 bits.',
-    years: 'At a billion steps a second, that is about {{years}} years.',
+      'Trial division and Pollard’s rho finish in a moment up to an n of about 80 bits. Rho needs about as many steps as the square root of the smaller prime, which here is roughly:',
+    steps: 'steps',
+    rate: 'At a billion steps a second, that would take roughly:',
+    years: 'years',
     others:
-      'That does not make it safe. Better methods break 256 bits in minutes and 512 bits in hours, and 829 bits fell in 2020. Real keys have 2048 bits or more.',
+      'Out of reach here does not mean safe. Better methods break 256 bits in minutes and 512 bits in hours, and 829 bits fell in 2020. Real keys have 2048 bits or more.',
     weak: 'Make an 80-bit key to break',
   },
 };

@@ -10,6 +10,8 @@ export const steps = {
   public: 'Public',
   secret: 'Secret',
   allDigits: 'All the digits',
+  base: 'Base of {{name}}: {{base}}',
+  send: 'Send {{name}} to the Calculator',
   gcd: 'gcd',
   lcm: 'lcm',
   spoken: {

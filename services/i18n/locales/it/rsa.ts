@@ -4,6 +4,7 @@ import type { rsa as english } from '../en/rsa';
 export const rsa: Translation<typeof english> = {
   title: 'RSA',
   learningOnly: 'Solo per imparare. Le chiavi non si salvano.',
+  cancelled: 'Calcolo annullato prima della fine.',
   intro: {
     title: 'Un lucchetto che tutti possono chiudere',
     message:
@@ -15,10 +16,8 @@ export const rsa: Translation<typeof english> = {
     random: 'Casuale',
     own: 'Con i miei numeri',
     size: 'Lunghezza di n in bit',
-    bits: '{{bits}} bit',
     generate: 'Genera una chiave',
     generating: 'Ricerca dei primi',
-    cancelled: 'La ricerca è stata annullata: nessuna chiave è stata creata.',
     p: 'Numero primo p',
     q: 'Numero primo q',
     e: 'Esponente pubblico e',
@@ -66,6 +65,8 @@ export const rsa: Translation<typeof english> = {
     n: {
       title: 'Moltiplicali: il modulo n',
       why: 'Tutti possono vedere n. Per moltiplicare basta un istante, ma nessuno conosce un modo rapido per risalire da un n grande a p e q.',
+      working: 'La lunghezza della chiave',
+      size: 'La lunghezza di una chiave è il numero di bit di n. Un prodotto ha tanti bit quanti i due fattori insieme, o uno in meno: qui {{p}} e {{q}} bit ne danno {{n}}.',
     },
     phi: {
       title: 'Calcola φ(n)',
@@ -93,7 +94,7 @@ export const rsa: Translation<typeof english> = {
       title: 'Verifica: e·d mod φ = {{remainder}}',
       why: 'Dunque e × d supera di 1 un multiplo di φ(n). Le potenze si ripetono ogni φ(n) passi, quindi applicare i due esponenti di seguito equivale a elevare a 1: si ritrova il messaggio.',
       working: 'La divisione per esteso',
-      division: 'k è il numero di volte che φ(n) sta in e × d.',
+      division: 'Chiama z il prodotto: φ(n) ci sta k volte, con il resto di 1.',
     },
     keys: {
       title: 'La coppia di chiavi',
@@ -107,21 +108,20 @@ export const rsa: Translation<typeof english> = {
     checked: 'Come è stato controllato {{name}}',
     live: 'Ricerca di {{name}}',
     method:
-      'È stato estratto a caso un numero dispari di {{bits}} bit, con i due bit più alti a 1 perché n abbia la lunghezza richiesta. Da lì sono stati provati i numeri dispari, uno dopo l’altro.',
+      'Il punto di partenza, a, è un numero dispari casuale di {{bits}} bit, con i due bit più alti a 1 perché n abbia la lunghezza richiesta. Da lì sono stati provati i numeri dispari, uno dopo l’altro.',
     candidates: 'Candidati provati',
     sieved: 'Divisibili per un primo minore di {{limit, grouped}}',
     failed: 'Scartati da Miller-Rabin',
     passed: 'Ha superato le {{rounds}} prove',
     bound:
       'Ogni prova di Miller-Rabin sceglie una base a caso e controlla una proprietà che tutti i primi hanno. Un numero composto supera una prova al massimo una volta su quattro, quindi la probabilità che le superi tutte e {{rounds}} è meno di una su mille miliardi:',
-    error: 'errore',
     proved: 'Nessun primo più piccolo divide {{name}}, che quindi è certamente primo.',
     tested: '{{name}} non ha fattori piccoli e ha superato {{rounds}} prove di Miller-Rabin.',
     table: 'Tutti i candidati',
     ending: 'Termina in',
     outcome: 'Esito',
-    factor: 'fattore {{factor}}',
-    witness: 'testimone {{witness}}',
+    factor: 'fattore',
+    witness: 'testimone',
     prime: 'primo',
   },
   table: {
@@ -132,13 +132,13 @@ export const rsa: Translation<typeof english> = {
     previous: 'Precedente: {{what}}',
     next: 'Seguente: {{what}}',
     range: 'Inserisci un numero da 1 a {{total, grouped}}.',
-    cancelled: 'Calcolo annullato.',
   },
   euclid: {
     working: 'La tabella di Euclide esteso',
     method:
       'Si parte da φ(n) e dall’esponente e. Ogni nuova riga è la penultima meno k volte l’ultima, con k il più grande possibile. In ogni riga vale r = x × φ(n) + y × e. Ci si ferma quando r è 1.',
     given: 'Le prime due righe si limitano a scrivere in questa forma i due numeri di partenza.',
+    quotient: 'k è quante volte intere l’r della riga {{newer}} sta nell’r della riga {{older}}.',
     last: 'L’ultima riga dice che y × e supera di 1 un multiplo di φ(n).',
     negative: 'Questo y è negativo. Sommare φ(n) non cambia nulla modulo φ(n), e dà d.',
     positive: 'Questo y è già compreso tra 0 e φ(n), quindi è proprio d.',
@@ -156,8 +156,7 @@ export const rsa: Translation<typeof english> = {
       'La potenza intera non si calcola mai. Parti da 1 e leggi l’esponente {{exponent}} in binario, da sinistra. A ogni bit eleva al quadrato; se il bit è 1, moltiplica anche per {{base}}. Riduci ogni volta modulo n.',
     bit: 'Bit',
     squared: 'Quadrato',
-    multiplied: '× {{base}}',
-    spokenMultiplied: 'Per {{base}}',
+    multiplied: 'Per {{base}}',
     zero: 'Questo bit è 0: basta il quadrato.',
     one: 'Questo bit è 1: prima il quadrato, poi la moltiplicazione.',
   },
@@ -179,8 +178,8 @@ export const rsa: Translation<typeof english> = {
     form: 'Tipo di messaggio',
     number: 'Numero',
     text: 'Testo',
-    message: 'Messaggio m',
-    messageText: 'Messaggio',
+    message: { number: 'Messaggio m', text: 'Messaggio' },
+    cipher: { number: 'Messaggio cifrato c', text: 'Blocchi cifrati' },
     range: 'Un numero intero da 0 a n − 1.',
     sample: 'Ciao!',
     padding: {
@@ -205,14 +204,14 @@ export const rsa: Translation<typeof english> = {
     action: 'Cifra e decifra',
     title: 'Cifra con la chiave pubblica',
     why: 'Può farlo chiunque, perché basta la coppia (n, e). Il risultato c è il messaggio cifrato.',
+    quoted: '«{{text}}»',
     copyAll: 'Copia tutto il cifrato',
     same: 'Decifrando si ritrova {{message}}, il messaggio di partenza.',
     unchanged:
       'Cifrato, questo m resta uguale. Ogni chiave lascia invariati alcuni numeri, tra cui 0, 1 e n − 1.',
   },
   decrypt: {
-    cipher: 'Messaggio cifrato c',
-    cipherList: 'Blocchi cifrati',
+    action: 'Decifra',
     listHint: 'Un numero per blocco, con uno spazio tra l’uno e l’altro.',
     title: 'Decifra con la chiave privata',
     why: 'Può farlo solo chi possiede d. Elevare a d annulla l’effetto dell’esponente e.',
@@ -228,14 +227,14 @@ export const rsa: Translation<typeof english> = {
     verify: 'Verifica con la chiave pubblica',
     verifyWhy:
       'Chi riceve eleva s all’esponente e, poi confronta il risultato v con il messaggio arrivato. Prova a cambiare uno dei due.',
-    received: 'Messaggio ricevuto',
-    signature: 'Firma ricevuta',
-    action: 'Verifica',
+    action: 'Firma',
+    received: { message: 'Messaggio ricevuto m', signature: 'Firma ricevuta s' },
+    check: 'Verifica',
     tamper: 'Altera il messaggio',
     valid: 'Firma valida: restituisce proprio questo messaggio.',
-    invalid: 'Firma non valida: appartiene a un altro messaggio.',
+    differs: 'Firma non valida: appartiene a un altro messaggio.',
     wrongLength: 'Firma non valida: non ha lo stesso numero di blocchi del messaggio.',
-    invalidBlock: 'Firma non valida: non corrisponde al messaggio nel blocco {{block}}.',
+    block: 'Blocco {{block}} di {{total}}:',
   },
   break: {
     intro:
@@ -251,10 +250,12 @@ export const rsa: Translation<typeof english> = {
     done: 'Chiave violata: questo è l’esponente privato d, ricavato dalla sola chiave pubblica.',
     tooLarge: 'Questa chiave è troppo grande per violarla qui',
     reason:
-      'Al metodo rho di Pollard servono all’incirca tanti passi quanto la radice quadrata del primo più piccolo: qui circa {{steps}}. Questo strumento si ferma a qualche milione, quanto basta per un n di circa 80 bit.',
-    years: 'A un miliardo di passi al secondo, sono circa {{years}} anni.',
+      'Le divisioni per tentativi e il metodo rho di Pollard finiscono in un attimo fino a un n di circa 80 bit. A rho servono tanti passi quanto la radice quadrata del primo più piccolo, cioè qui all’incirca:',
+    steps: 'passi',
+    rate: 'A un miliardo di passi al secondo ci vorrebbero circa:',
+    years: 'anni',
     others:
-      'Non per questo è sicura. Metodi migliori violano 256 bit in pochi minuti e 512 bit in qualche ora, e nel 2020 sono caduti 829 bit. Le chiavi vere hanno almeno 2048 bit.',
+      'Resistere qui non significa essere sicura. Metodi migliori violano 256 bit in pochi minuti e 512 bit in qualche ora, e nel 2020 sono caduti 829 bit. Le chiavi vere hanno almeno 2048 bit.',
     weak: 'Crea una chiave di 80 bit da violare',
   },
 };

@@ -13,6 +13,8 @@ export const steps: Translation<typeof english> = {
   public: 'Pubblico',
   secret: 'Segreto',
   allDigits: 'Tutte le cifre',
+  base: 'Base di {{name}}: {{base}}',
+  send: 'Invia {{name}} alla Calcolatrice',
   gcd: 'MCD',
   lcm: 'mcm',
   spoken: {

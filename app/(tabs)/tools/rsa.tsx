@@ -1,0 +1,1 @@
+export { RsaScreen as default } from '@/components/rsa/RsaScreen';

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MONO_ADVANCE, space, typeScale, useTheme } from '@/components/theme';
+import { Column, Text, type Tone } from '@/components/ui';
+import { useTranslation } from '@/services/i18n';
+
+import { spoken, worked, type Equation } from './formula';
+
+/** Breaks before "=" where it can, and between terms where it must. */
+function Line({ text, tone }: { text: string; tone: Tone }): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useTheme();
+  const spacing = { columnGap: typeScale.number.size * MONO_ADVANCE * fontScale * 0.75 };
+  const sides = text
+    .replace(/gcd|lcm/g, (name) => t(`steps.${name as 'gcd' | 'lcm'}`))
+    .split(/ (?==)/);
+  return (
+    <View aria-hidden style={[styles.wrap, spacing]}>
+      {sides.map((side, i) => (
+        <View key={i} style={[styles.wrap, spacing]}>
+          {side.split(' ').map((term, j) => {
+            const [base, exponent] = term.split('^');
+            return (
+              <View key={j} style={styles.wrap}>
+                <Text variant="number" tone={tone} style={styles.term}>
+                  {base}
+                </Text>
+                {exponent && (
+                  <Text
+                    variant="numberSmall"
+                    tone={tone}
+                    style={[styles.term, { top: -space.xs * fontScale }]}
+                  >
+                    {exponent}
+                  </Text>
+                )}
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** A formula in symbols and, beneath it, with its numbers in. A screen reader hears it in words. */
+export function FormulaView(equation: Equation): ReactElement {
+  const { t } = useTranslation();
+  const { formula } = equation;
+  const numbers = worked(equation);
+  const lines = new Set([formula, worked(equation, String)]);
+  return (
+    <Column
+      accessible
+      role="math"
+      aria-label={Array.from(lines, (line) => spoken(line, t)).join('. ')}
+      $gap="xs"
+    >
+      {numbers !== formula && <Line text={formula} tone="muted" />}
+      <Line text={numbers} tone="text" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', maxWidth: '100%' },
+  term: { maxWidth: '100%' },
+});
