@@ -13,6 +13,7 @@ module.exports = defineConfig([
     rules: {
       // The compiler checks both, and sees through re-exports.
       'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
       'import/no-unresolved': ['error', { ignore: ['^@/build/'] }],
       'import/no-restricted-paths': [
         'error',
