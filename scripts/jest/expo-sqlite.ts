@@ -48,7 +48,7 @@ const databases = new Map<string, TestDatabase>();
 
 /** Like a file, a database keeps its content when it is opened again in the same test file. */
 export async function openDatabaseAsync(name: string): Promise<TestDatabase> {
-  const wasm = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
+  const wasm = readFileSync('node_modules/sql.js/dist/sql-wasm.wasm');
   const { Database } = await initSqlJs({ wasmBinary: new Uint8Array(wasm).buffer });
   const database = databases.get(name) ?? new TestDatabase(new Database());
   databases.set(name, database);

@@ -1,10 +1,11 @@
 export const calculator = {
   expression: 'Expression',
   placeholder: 'Type a calculation',
+  angle: {
+    deg: 'Deg: angles in degrees. Switch to radians',
+    rad: 'Rad: angles in radians. Switch to degrees',
+  },
   tools: {
-    degrees: 'Degrees',
-    radians: 'Radians',
-    angleUnit: 'Angle unit',
     left: 'Move the cursor left',
     right: 'Move the cursor right',
     paste: 'Paste',
@@ -53,7 +54,6 @@ export const calculator = {
   },
   keypad: 'Keypad',
   pages: {
-    label: 'Key sets',
     digits: 'Digits and operators',
     functions: 'Functions',
     integers: 'Whole-number functions',

@@ -4,10 +4,11 @@ import type { calculator as english } from '../en/calculator';
 export const calculator: Translation<typeof english> = {
   expression: 'Espressione',
   placeholder: 'Scrivi un calcolo',
+  angle: {
+    deg: 'Deg: angoli in gradi. Passa ai radianti',
+    rad: 'Rad: angoli in radianti. Passa ai gradi',
+  },
   tools: {
-    degrees: 'Gradi',
-    radians: 'Radianti',
-    angleUnit: 'Unità degli angoli',
     left: 'Sposta il cursore a sinistra',
     right: 'Sposta il cursore a destra',
     paste: 'Incolla',
@@ -56,7 +57,6 @@ export const calculator: Translation<typeof english> = {
   },
   keypad: 'Tastierino',
   pages: {
-    label: 'Gruppi di tasti',
     digits: 'Cifre e operatori',
     functions: 'Funzioni',
     integers: 'Funzioni sui numeri interi',

@@ -1,0 +1,94 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { size, useTheme } from '@/components/theme';
+import { Screen } from '@/components/ui';
+import { applySettings, useCalculator } from '@/services/calculator';
+import { useTranslation } from '@/services/i18n';
+import { useLocale, useSettings } from '@/services/settings';
+
+import { ConfirmLarge } from './ConfirmLarge';
+import { Examples } from './Examples';
+import { ExpressionField } from './ExpressionField';
+import { Keypad } from './Keypad';
+import { Remarks } from './Remarks';
+import { ResultArea } from './ResultArea';
+import { Toolbar } from './Toolbar';
+import { useSaveFailureNotice } from './useSaveFailureNotice';
+
+const keysSpan = (count: number, each: number): number => count * (each + size.line);
+const clamp = (x: number, min: number, max: number): number => Math.max(min, Math.min(x, max));
+
+/** Narrower landscape windows have no room for function keys beside both digits and display. */
+const EXTENDED_FROM = 720;
+/** From this height the base panel has room for full-size rows. */
+const ROOMY_FROM = 780;
+const LARGEST_KEY = 64;
+
+function useAppliedSettings(): void {
+  const locale = useLocale();
+  const { angleUnit, decimalPlaces, maxDigits } = useSettings();
+  useEffect(applySettings, [locale, angleUnit, decimalPlaces, maxDigits]);
+}
+
+export function CalculatorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const [systemKeyboard, setSystemKeyboard] = useState(false);
+  const toggleKeyboard = useCallback(() => setSystemKeyboard((shown) => !shown), []);
+  const hideKeyboard = useCallback(() => setSystemKeyboard(false), []);
+  const untouched = useCalculator(({ draft, answer }) => draft.text === '' && !answer);
+  useAppliedSettings();
+  useSaveFailureNotice();
+
+  const landscape = width > height;
+  const extended = landscape && width >= EXTENDED_FROM;
+  const keypadBox = landscape
+    ? {
+        width: extended ? clamp(width / 2, keysSpan(8.6, size.key), 560) : keysSpan(6, size.key),
+        borderLeftWidth: size.line,
+      }
+    : {
+        height: clamp(height * 0.37, keysSpan(5, size.key) + size.line, keysSpan(5, LARGEST_KEY)),
+        borderTopWidth: size.line,
+      };
+
+  return (
+    <Screen title={t('common.tabs.calculator')} hideHeader scroll={false} wide={landscape}>
+      <View style={[styles.fill, landscape && styles.sideBySide]}>
+        <View style={styles.fill}>
+          <ScrollView
+            style={styles.fill}
+            contentContainerStyle={styles.grow}
+            keyboardShouldPersistTaps="always"
+          >
+            <View
+              style={[
+                styles.field,
+                !untouched && styles.grow,
+                { backgroundColor: colors.surface, borderColor: colors.line },
+              ]}
+            >
+              <ExpressionField systemKeyboard={systemKeyboard} onKeyboardHidden={hideKeyboard} />
+              <Remarks />
+            </View>
+            {untouched ? <Examples /> : <ResultArea dense={height < ROOMY_FROM} />}
+          </ScrollView>
+          <Toolbar systemKeyboard={systemKeyboard} onToggleKeyboard={toggleKeyboard} />
+        </View>
+        <View style={[keypadBox, { borderColor: colors.line }]}>
+          <Keypad extended={extended} />
+        </View>
+      </View>
+      <ConfirmLarge />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  grow: { flexGrow: 1 },
+  field: { borderBottomWidth: size.line },
+});

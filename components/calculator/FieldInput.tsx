@@ -1,0 +1,57 @@
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { Text, TextInput, type TextInputChangeEvent } from 'react-native';
+
+import { LONGEST_SHOWN, select, submit, textChanged, type Range } from '@/services/calculator';
+
+import type { FieldInputProps } from './field-input';
+import { MarkedText } from './MarkedText';
+import { completePaste } from './paste';
+
+/** The system cuts a paste here, before it can lay out millions of characters. */
+const MAX_LENGTH = 2 * LONGEST_SHOWN;
+/** The native field echoes each cursor that it is given, late enough to undo the next key's. */
+const ECHO_MS = 150;
+
+export function FieldInput({
+  ref,
+  draft,
+  fault,
+  systemKeyboard,
+  maxHeight,
+  textStyle,
+  inputProps,
+}: FieldInputProps): ReactElement {
+  const changedAt = useRef(0);
+  useLayoutEffect(() => {
+    changedAt.current = performance.now();
+  }, [draft.text]);
+
+  function onChange({ nativeEvent }: TextInputChangeEvent): void {
+    // Both platforms send the selection with a change, though the type leaves it out.
+    const { text, selection } = nativeEvent as typeof nativeEvent & { selection: Range };
+    changedAt.current = performance.now();
+    if (text.length < MAX_LENGTH) textChanged(text, selection.end);
+    else void completePaste(text.slice(draft.selection.start, selection.end));
+  }
+
+  return (
+    <TextInput
+      {...inputProps}
+      ref={ref}
+      selection={draft.selection}
+      maxLength={MAX_LENGTH}
+      showSoftInputOnFocus={systemKeyboard}
+      submitBehavior="submit"
+      onSubmitEditing={submit}
+      onChange={onChange}
+      onSelectionChange={({ nativeEvent }) => {
+        if (performance.now() - changedAt.current > ECHO_MS) select(nativeEvent.selection);
+      }}
+      style={[textStyle, { maxHeight }]}
+    >
+      <Text>
+        <MarkedText draft={draft} fault={fault} />
+      </Text>
+    </TextInput>
+  );
+}

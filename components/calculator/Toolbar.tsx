@@ -1,0 +1,98 @@
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { size, space } from '@/components/theme';
+import { IconButton, JobStatus, Row, Touchable } from '@/components/ui';
+import { cancel, moveCursor, setAngleUnit, useCalculator } from '@/services/calculator';
+import { useTranslation } from '@/services/i18n';
+import { useSettings } from '@/services/settings';
+
+import { KeyLabel } from './KeyLabel';
+import { pasteClipboard } from './paste';
+
+interface ToolbarProps {
+  systemKeyboard: boolean;
+  onToggleKeyboard: () => void;
+}
+
+/** A calculation that ends sooner shows no progress bar, which would only flash. */
+const PROGRESS_DELAY_MS = 120;
+
+function AngleSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const setting = useSettings((settings) => settings.angleUnit);
+  const angle = useCalculator((state) => state.pinned.angle) ?? setting;
+  return (
+    <Touchable
+      label={t(`calculator.angle.${angle}`)}
+      testID="angle-unit"
+      onPress={() => setAngleUnit(angle === 'deg' ? 'rad' : 'deg')}
+      style={styles.angle}
+    >
+      <KeyLabel variant="heading">{angle}</KeyLabel>
+    </Touchable>
+  );
+}
+
+function Tools({ systemKeyboard, onToggleKeyboard }: ToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row testID="calculator-tools">
+      <AngleSwitch />
+      <View style={styles.gap} />
+      <IconButton
+        icon="content-paste"
+        label={t('calculator.tools.paste')}
+        testID="paste"
+        onPress={pasteClipboard}
+      />
+      <IconButton
+        icon={systemKeyboard ? 'keyboard-off-outline' : 'keyboard-outline'}
+        label={t(`calculator.tools.${systemKeyboard ? 'hideKeyboard' : 'showKeyboard'}`)}
+        testID="system-keyboard"
+        onPress={onToggleKeyboard}
+      />
+      {(['left', 'right'] as const).map((direction) => (
+        <IconButton
+          key={direction}
+          icon={`chevron-${direction}`}
+          label={t(`calculator.tools.${direction}`)}
+          testID={`cursor-${direction}`}
+          onPress={() => moveCursor(direction)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function Progress(): ReactElement {
+  const { t } = useTranslation();
+  const progress = useCalculator(({ run }) => (run.state === 'running' ? run.progress : undefined));
+  return (
+    <View style={styles.progress}>
+      <JobStatus label={t('calculator.caption.pending')} progress={progress} onCancel={cancel} />
+    </View>
+  );
+}
+
+/** The row above the keys. Progress and Cancel take its place while a calculation runs. */
+export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement {
+  const running = useCalculator(({ run }) => run.state === 'running');
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!running) return;
+    const timer = setTimeout(() => setSlow(true), PROGRESS_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [running]);
+  return <View style={styles.bar}>{running && slow ? <Progress /> : <Tools {...props} />}</View>;
+});
+
+const styles = StyleSheet.create({
+  bar: { minHeight: size.control, justifyContent: 'center' },
+  angle: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md },
+  gap: { flex: 1 },
+  progress: { paddingHorizontal: space.md },
+});

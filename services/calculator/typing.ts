@@ -1,0 +1,84 @@
+/** Everything that changes the text in the field. */
+import { type Draft, draftOf, type Range, replaceRange } from './draft';
+import * as editing from './editing';
+import { refreshPreview } from './preview';
+import { freshSource, IDLE, type Source, useCalculator } from './state';
+import { cancel, submit } from './submit';
+
+const { getState, setState } = useCalculator;
+
+function edit(source: Pick<Source, 'draft'> | Source): void {
+  const { run } = getState();
+  const busy = run.state === 'running' || run.state === 'confirming';
+  setState({
+    ...(source.draft.text === '' ? freshSource() : source),
+    entered: false,
+    run: busy ? run : IDLE,
+  });
+  refreshPreview();
+}
+
+/** Types into the field or, straight after "=", into a new expression. */
+function type(text: string, into: (draft: Draft) => Draft): void {
+  const { draft, entered } = getState();
+  if (!entered) return edit({ draft: into(draft) });
+  edit(freshSource(into(draftOf(editing.continuesFromAnswer(text) ? 'ans' : ''))));
+}
+
+export function pressKey(text: string): void {
+  type(text, (draft) => editing.insertKey(draft, text));
+}
+
+/** Text of any length, at the cursor. */
+export function insertText(text: string): void {
+  type(text, (draft) => replaceRange(draft, draft.selection, text));
+}
+
+export function backspace(): void {
+  const { draft } = getState();
+  if (draft.selection.end > 0) edit({ draft: editing.backspace(draft) });
+}
+
+/** Replaces the expression, without evaluating it. `text` is in the user's language. */
+export function putText(text: string): void {
+  cancel();
+  edit(freshSource(draftOf(text)));
+}
+
+export function clear(): void {
+  putText('');
+}
+
+/** Escape stops a calculation if there is one, and clears the field otherwise. */
+export function escape(): void {
+  const { state } = getState().run;
+  return state === 'running' || state === 'confirming' ? cancel() : clear();
+}
+
+/** Placing the cursor after "=" goes back to editing that expression. */
+function place(draft: Draft): void {
+  const { entered, run } = getState();
+  if (entered && run.state === 'idle') edit({ draft });
+  else setState({ draft, entered: false });
+}
+
+export function select(selection: Range): void {
+  const { draft } = getState();
+  const start = Math.min(selection.start, selection.end, draft.text.length);
+  const end = Math.min(Math.max(selection.start, selection.end), draft.text.length);
+  if (start === draft.selection.start && end === draft.selection.end) return;
+  place({ ...draft, selection: { start, end } });
+}
+
+export function moveCursor(direction: 'left' | 'right'): void {
+  place(editing.moveCursor(getState().draft, direction));
+}
+
+/** The field's text was changed by a keyboard or by the system's own cut and paste. */
+export function textChanged(text: string, cursor: number): void {
+  const { draft, entered } = getState();
+  const { range, inserted } = editing.changeTo(draft, text, cursor);
+  if (inserted === '=' || inserted === '\n') return submit();
+  if (entered && inserted && range.start === range.end) return insertText(inserted);
+  edit({ draft: replaceRange(draft, range, inserted) });
+}

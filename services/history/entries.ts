@@ -1,0 +1,103 @@
+import { randomUUID } from 'expo-crypto';
+
+import { chainOf } from '@/services/engine/recipes';
+import type { HistoryEntry, HistoryRow } from '@/types/history';
+import type { AngleUnit, Recipe } from '@/types/value';
+import { ELLIPSIS } from '@/utils/format';
+
+import { readHistory, writeHistory } from './database';
+
+export type NewEntry = Omit<
+  HistoryEntry,
+  'id' | 'starred' | 'tags' | 'expressionPreview' | 'resultPreview' | 'angle'
+>;
+
+/** A row as ROW_COLUMNS selects it. */
+export type StoredRow = Omit<HistoryRow, 'starred' | 'truncated' | 'tags' | 'angle'> & {
+  starred: number;
+  truncated: number;
+  tags: string;
+  angle: AngleUnit | null;
+};
+
+type Step = Omit<Recipe, 'ans'>;
+
+const PREVIEW_LENGTH = 200;
+
+/** Selects a StoredRow from `entries`. */
+export const ROW_COLUMNS = `
+  id, kind, created_at AS createdAt, duration_ms AS durationMs, starred,
+  expression_preview AS expressionPreview, result_preview AS resultPreview,
+  form, digit_count AS digitCount, truncated, angle,
+  (SELECT json_group_array(json_object('name', name, 'color', color))
+   FROM entry_tags JOIN tags ON key = tag WHERE entry_tags.entry = seq) AS tags`;
+
+export function toRow({ starred, truncated, tags, angle, ...rest }: StoredRow): HistoryRow {
+  return {
+    ...rest,
+    starred: starred === 1,
+    truncated: truncated === 1,
+    tags: JSON.parse(tags),
+    angle: angle ?? undefined,
+  };
+}
+
+function preview(text: string): string {
+  return text.length > PREVIEW_LENGTH ? text.slice(0, PREVIEW_LENGTH) + ELLIPSIS : text;
+}
+
+/** Oldest first. A flat list keeps a long run of `ans` within JSON's nesting limits. */
+function toSteps(recipe: Recipe | undefined): Step[] {
+  const chain = recipe ? chainOf(recipe).reverse() : [];
+  return chain.map(({ expression, angle }) => ({ expression, angle }));
+}
+
+function fromSteps(steps: Step[]): Recipe {
+  return steps.reduce((ans, step): Recipe => ({ ...step, ans }));
+}
+
+export function insertEntry(entry: NewEntry): Promise<void> {
+  return writeHistory(async (database) => {
+    const { lastInsertRowId } = await database.runAsync(
+      `INSERT INTO entries (id, kind, created_at, duration_ms, expression_preview, result_preview,
+         form, digit_count, truncated, angle) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      [
+        randomUUID(),
+        entry.kind,
+        entry.createdAt,
+        Math.round(entry.durationMs),
+        preview(entry.expression),
+        preview(entry.resultDecimal),
+        entry.form,
+        entry.digitCount,
+        Number(entry.truncated),
+        entry.recipe?.angle ?? null,
+      ],
+    );
+    await database.runAsync(
+      'INSERT INTO entry_texts (entry, expression, ans, result) VALUES (?, ?, ?, ?)',
+      [
+        lastInsertRowId,
+        entry.expression,
+        JSON.stringify(toSteps(entry.recipe?.ans)),
+        entry.resultDecimal,
+      ],
+    );
+  });
+}
+
+/** One entry with its full texts, which can be millions of characters long. */
+export async function loadEntry(id: string): Promise<HistoryEntry | undefined> {
+  const stored = await readHistory((database) =>
+    database.getFirstAsync<StoredRow & Record<'expression' | 'ans' | 'result', string>>(
+      `SELECT ${ROW_COLUMNS}, expression, ans, result
+       FROM entries JOIN entry_texts ON entry_texts.entry = seq WHERE id = ?`,
+      [id],
+    ),
+  );
+  if (!stored) return undefined;
+  const { expression, ans, result, ...columns } = stored;
+  const row = toRow(columns);
+  const recipe = row.angle && fromSteps([...JSON.parse(ans), { expression, angle: row.angle }]);
+  return { ...row, expression, resultDecimal: result, recipe };
+}

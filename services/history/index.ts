@@ -1,0 +1,3 @@
+export { onHistoryChange } from './database';
+export { loadEntry } from './entries';
+export { onSaveFailure, saveText, saveValue } from './save';
