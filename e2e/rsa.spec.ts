@@ -112,6 +112,23 @@ test('each mistake in my own numbers gets its reason in place', async ({ page })
   expect(await copied(page, 'rsa-copy-d')).toBe('2753');
 });
 
+test('the search is shown live, and Cancel leaves no key', async ({ page }) => {
+  await openApp(page, '/tools/rsa');
+  await press(page, 'rsa-size-2048');
+  // A search can end within a few frames, so the page itself watches for it and presses Cancel.
+  await page.evaluate(() => {
+    const find = (id: string) => document.querySelector<HTMLElement>(`[data-testid="${id}"]`);
+    new MutationObserver(() => {
+      if (Number(find('rsa-live-p-candidates')?.textContent) > 0) find('cancel')?.click();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await expect(async () => {
+    await press(page, 'rsa-generate');
+    await expect(page.getByTestId('rsa-cancelled')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await expect(page.getByTestId('rsa-step-1')).toHaveCount(0);
+});
+
 test('a long check can be cancelled', async ({ page }) => {
   await openApp(page, '/tools/rsa');
   await buildOwn(page, 'nextprime(10^6000)', '53', '17');

@@ -9,6 +9,7 @@ import { euclidRowEquations, reportEquations } from './equations';
 import { WorkedTable } from './WorkedTable';
 
 const HEADINGS = ['k', 'r', 'x', 'y'].map((title) => ({ title }));
+const INVARIANT = { formula: 'r = x × φ(n) + y × e', values: {} };
 
 /** How d was found, and the other d that a book may give. */
 export function EuclidWorking({ report }: { report: KeyReport }): ReactElement {
@@ -20,7 +21,7 @@ export function EuclidWorking({ report }: { report: KeyReport }): ReactElement {
   return (
     <Column>
       <Disclosure keepCase title={t('rsa.euclid.working')} testID="rsa-euclid">
-        <Working lines={[t('rsa.euclid.method')]} />
+        <Working lines={[t('rsa.euclid.method'), INVARIANT]} />
         <WorkedTable
           label={t('rsa.euclid.working')}
           source={{ kind: 'euclid', modulus: numbers.phi, value: numbers.e }}

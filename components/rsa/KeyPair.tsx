@@ -10,6 +10,8 @@ import { shorten } from '@/utils/format/shorten';
 
 /** A shortened number and the padding around it. */
 const NARROWEST = 130;
+/** The digits that fit on one line with their name. */
+const BESIDE_NAME = 9;
 
 export function KeyPair({ numbers }: { numbers: KeyNumbers }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +33,7 @@ export function KeyPair({ numbers }: { numbers: KeyNumbers }): ReactElement {
           aria-label={spoken(`${name} = ${numbers[name]}`, t)}
         >
           <Text variant="numberSmall" aria-hidden>
-            {`${name}\u00A0= ${shorten(numbers[name])}`}
+            {`${name} =${numbers.n.length > BESIDE_NAME ? '\n' : ' '}${shorten(numbers[name])}`}
           </Text>
         </Column>
       ))}

@@ -107,6 +107,9 @@ export function KeySource({ generation, building, generate, build }: KeyMaker): 
           ))}
         </Row>
       </Column>
+      <Text variant="small" tone="muted">
+        {t('rsa.source.neverSaved')}
+      </Text>
     </Sheet>
   );
 }

@@ -1,6 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { Table, type TableColumn } from '@/components/ui';
+import { MONO_ADVANCE, space, typeScale, useTheme } from '@/components/theme';
+import { Column, Table, Text, type TableColumn } from '@/components/ui';
+import { useTranslation } from '@/services/i18n';
 
 export type Heading = Omit<TableColumn, 'characters'>;
 
@@ -15,6 +17,9 @@ interface NumberTableProps {
 
 /** A table whose rows are numbered from 1 and whose columns fit their cells. */
 export function NumberTable({ headings, rows, ...table }: NumberTableProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useTheme();
+  const [room, setRoom] = useState(Infinity);
   const widths = useMemo(
     () => [
       String(rows.length).length,
@@ -22,15 +27,28 @@ export function NumberTable({ headings, rows, ...table }: NumberTableProps): Rea
     ],
     [rows],
   );
+  const columns = headings.map((heading, at) => ({
+    ...heading,
+    characters: Math.max(widths[at], heading.title.length),
+  }));
+  const character = typeScale.numberSmall.size * MONO_ADVANCE * fontScale;
+  const needed = columns.reduce(
+    (sum, { characters }) => sum + characters * character + 2 * space.sm,
+    0,
+  );
   return (
-    <Table
-      {...table}
-      columns={headings.map((heading, at) => ({
-        ...heading,
-        characters: Math.max(widths[at], heading.title.length),
-      }))}
-      rowCount={rows.length}
-      row={(index) => [String(index + 1), ...rows[index]]}
-    />
+    <Column $gap="xs" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
+      {needed > room && (
+        <Text variant="small" tone="muted" align="right" aria-hidden>
+          {t('rsa.table.sideways')}
+        </Text>
+      )}
+      <Table
+        {...table}
+        columns={columns}
+        rowCount={rows.length}
+        row={(index) => [String(index + 1), ...rows[index]]}
+      />
+    </Column>
   );
 }

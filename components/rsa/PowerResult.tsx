@@ -24,7 +24,7 @@ function Trace({ power, testID }: { power: Power; testID: string }): ReactElemen
           { title: t('rsa.trace.squared') },
           { title: `× ${base}`, spokenTitle: t('rsa.trace.multiplied', { base }) },
         ]}
-        firstRow={0}
+        firstRow={1}
         explain={(number, rows) => [
           t(rows[rows.length - 1][0] === '1' ? 'rsa.trace.one' : 'rsa.trace.zero'),
           ...powerRowEquations(power, number, rows),

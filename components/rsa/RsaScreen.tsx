@@ -1,18 +1,15 @@
 import { Fragment, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 
 import { OneStep, StepButtons, Steps, StepViewChoice } from '@/components/steps';
-import { size, space, useTheme } from '@/components/theme';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Icon,
-  Row,
-  Screen,
-  Text,
-  useReducedMotion,
-} from '@/components/ui';
+import { size, space } from '@/components/theme';
+import { Badge, Button, Column, EmptyState, Row, Screen, useReducedMotion } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { i18n, useTranslation } from '@/services/i18n';
 
@@ -24,23 +21,13 @@ import { useRsaKey } from './useRsaKey';
 type Part = 'steps' | 'trials';
 
 const WEAK_BITS = 80;
-
-function LearningOnly(): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Row $gap="sm" style={[styles.banner, { borderColor: colors.hairline }]}>
-      <Icon name="school-outline" tone="muted" size={18} />
-      <Text variant="small" tone="muted" testID="rsa-learning-only" style={styles.shrink}>
-        {t('rsa.learningOnly')}
-      </Text>
-    </Row>
-  );
-}
+/** In a window lower than this, each step starts with the view choice scrolled away. */
+const LOW_WINDOW = 500;
 
 export function RsaScreen(): ReactElement {
   const { t } = useTranslation();
   const animated = !useReducedMotion();
+  const low = useWindowDimensions().height < LOW_WINDOW;
   const { key, ...maker } = useRsaKey();
   const steps = useMemo(() => key && keySteps(key.report, t), [key, t]);
   /** The one step in view, while stepping through. */
@@ -72,7 +59,8 @@ export function RsaScreen(): ReactElement {
 
   function step(next: number | undefined): void {
     setCurrent(next);
-    if (next !== undefined) scroll.current?.scrollTo({ y: 0, animated: false });
+    const y = low ? space.lg + size.control + space.xs : 0;
+    if (next !== undefined) scroll.current?.scrollTo({ y, animated: false });
   }
 
   function makeWeakKey(): void {
@@ -85,7 +73,11 @@ export function RsaScreen(): ReactElement {
     <Screen
       title={t('rsa.title')}
       back="/tools"
-      banner={<LearningOnly />}
+      actions={
+        <View style={styles.label}>
+          <Badge icon="school-outline" label={t('rsa.learningOnly')} testID="rsa-learning-only" />
+        </View>
+      }
       scrollRef={scroll}
       footer={stepping && <StepButtons steps={steps} current={current} onChange={step} />}
     >
@@ -132,7 +124,6 @@ export function RsaScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderBottomWidth: size.line },
-  shrink: { flexShrink: 1 },
+  label: { maxWidth: '55%', margin: space.xs, marginRight: space.md },
   hidden: { display: 'none' },
 });

@@ -7,6 +7,30 @@ import { useTranslation } from '@/services/i18n';
 
 import { spoken, worked, type Equation } from './formula';
 
+/** The longest left side that the rest of a formula hangs from, as in `φ(n) = …`. */
+const HANGING = 4;
+
+function Term({ text, tone }: { text: string; tone: Tone }): ReactElement {
+  const { fontScale } = useTheme();
+  const [base, exponent] = text.split('^');
+  return (
+    <View style={styles.wrap}>
+      <Text variant="number" tone={tone} style={styles.term}>
+        {base}
+      </Text>
+      {exponent && (
+        <Text
+          variant="numberSmall"
+          tone={tone}
+          style={[styles.term, { top: -space.xs * fontScale }]}
+        >
+          {exponent}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** Breaks before "=" where it can, and between terms where it must. */
 function Line({ text, tone }: { text: string; tone: Tone }): ReactElement {
   const { t } = useTranslation();
@@ -15,31 +39,21 @@ function Line({ text, tone }: { text: string; tone: Tone }): ReactElement {
   const sides = text
     .replace(/gcd|lcm/g, (name) => t(`steps.${name as 'gcd' | 'lcm'}`))
     .split(/ (?==)/);
+  // Large text and long numbers cannot spare the width.
+  const roomy = fontScale < 1.5 && !/\d{20}/.test(text);
+  const hangs = sides.length > 1 && sides[0].length <= HANGING && roomy;
   return (
-    <View aria-hidden style={[styles.wrap, spacing]}>
-      {sides.map((side, i) => (
-        <View key={i} style={[styles.wrap, spacing]}>
-          {side.split(' ').map((term, j) => {
-            const [base, exponent] = term.split('^');
-            return (
-              <View key={j} style={styles.wrap}>
-                <Text variant="number" tone={tone} style={styles.term}>
-                  {base}
-                </Text>
-                {exponent && (
-                  <Text
-                    variant="numberSmall"
-                    tone={tone}
-                    style={[styles.term, { top: -space.xs * fontScale }]}
-                  >
-                    {exponent}
-                  </Text>
-                )}
-              </View>
-            );
-          })}
-        </View>
-      ))}
+    <View aria-hidden style={[styles.line, spacing]}>
+      {hangs && <Term text={sides[0]} tone={tone} />}
+      <View style={[styles.wrap, styles.rest, spacing]}>
+        {sides.slice(hangs ? 1 : 0).map((side, i) => (
+          <View key={i} style={[styles.wrap, spacing]}>
+            {side.split(' ').map((term, j) => (
+              <Term key={j} text={term} tone={tone} />
+            ))}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -65,5 +79,7 @@ export function FormulaView(equation: Equation): ReactElement {
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', maxWidth: '100%' },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  rest: { flex: 1 },
   term: { maxWidth: '100%' },
 });

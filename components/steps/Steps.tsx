@@ -9,6 +9,9 @@ import { Balloon, BALLOON } from './Balloon';
 import type { Equation } from './formula';
 import { FormulaView } from './FormulaView';
 
+/** With less room than this beside it, the badge goes under the title. */
+const NARROWEST_TITLE = 150;
+
 export type Visibility = 'public' | 'secret';
 
 export interface Step {
@@ -40,6 +43,7 @@ function StepContent({
   level: 2 | 3;
 }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useTheme();
   const { title, visibility, why, equations, body } = step;
   return (
     <Column $gap="md">
@@ -48,7 +52,7 @@ function StepContent({
           variant="strong"
           level={level}
           aria-label={t('steps.heading', { mark, title })}
-          style={styles.title}
+          style={[styles.title, { flexBasis: NARROWEST_TITLE * fontScale }]}
         >
           {title}
         </Text>
@@ -132,5 +136,5 @@ const styles = StyleSheet.create({
   rail: { flex: 1, height: size.line },
   spaced: { paddingBottom: space.xl },
   header: { minHeight: BALLOON },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -14,7 +14,7 @@ export type Fate = { factor: number } | { witness: Z.Integer } | 'prime';
 
 /** How far to sieve: deeper pays while a remainder costs less than the powers that it saves. */
 export function sieveLimit(bits: number): number {
-  return Math.min(2 ** Math.ceil(Math.log2((bits * bits) / 16)), TRIAL_DIVISION_LIMIT);
+  return Math.min(2 ** Math.ceil(Math.log2((bits * bits) / 4)), TRIAL_DIVISION_LIMIT);
 }
 
 /** Entry i is the least of the odd `primes` that divides start + 2i, or 0. */

@@ -1,6 +1,6 @@
 export const rsa = {
   title: 'RSA',
-  learningOnly: 'For learning only. Keys are never saved.',
+  learningOnly: 'For learning only',
   cancelled: 'Cancelled before it finished.',
   intro: {
     title: 'A lock anyone can close',
@@ -25,6 +25,7 @@ export const rsa = {
     examples: 'Worked examples',
     textbook: 'Textbook',
     paper: 'RSA paper, 1978',
+    neverSaved: 'Keys are never saved. Do not use them for real secrets.',
     ready: 'The key is ready. n has {{bits}} bits.',
   },
   problem: {
@@ -69,7 +70,7 @@ export const rsa = {
       why: 'Euler’s φ(n) counts the numbers from 1 to n that share no factor with n. Powers mod n repeat every φ(n) steps, and finding φ(n) is as hard as finding p and q.',
       working: 'Why this formula',
       count:
-        'Of the numbers from 1 to n, q are multiples of p and p are multiples of q. Take both away, then add back 1, because n itself was taken twice.',
+        'From 1 to n there are q multiples of p, and p multiples of q. Only these share a factor with n. Take both lots away, then add back 1, because n itself was taken twice.',
     },
     e: {
       title: 'Choose the public exponent e',
@@ -123,6 +124,7 @@ export const rsa = {
   table: {
     row: 'Row',
     block: 'Block',
+    sideways: 'Scroll sideways for more',
     rowOf: 'Row to work out, of {{total, grouped}}',
     blockOf: 'Block to follow, of {{total, grouped}}',
     previous: 'Previous: {{what}}',
@@ -132,7 +134,7 @@ export const rsa = {
   euclid: {
     working: 'The extended Euclid table',
     method:
-      'Start with φ(n) and e. Each new row is the row two above, minus k times the row above, with k as large as fits. Every row keeps r = x × φ(n) + y × e. Stop when r is 1.',
+      'Start with φ(n) and e. Each new row is the row two above, minus k times the row above, with k as large as fits. Stop when r is 1. In every row:',
     given: 'The first two rows only write φ(n) and e in that form.',
     quotient: 'k is how many whole times the r of row {{newer}} goes into the r of row {{older}}.',
     last: 'The last row says that y × e is 1 more than a multiple of φ(n).',
@@ -142,8 +144,7 @@ export const rsa = {
   lambda: {
     working: 'Does your book get another d?',
     note: 'Standards such as PKCS #1, and some books, use Carmichael’s λ(n) in place of φ(n). It divides φ(n), and powers already repeat every λ(n) steps.',
-    smaller:
-      'That gives the smaller exponent d′. Both are right: d and d′ decrypt every message alike.',
+    smaller: 'That gives a smaller exponent. Both are right: they decrypt every message alike.',
     same: 'For this key both ways give the same d.',
   },
   trace: {
@@ -153,8 +154,8 @@ export const rsa = {
     bit: 'Bit',
     squared: 'Squared',
     multiplied: 'Times {{base}}',
-    zero: 'This bit is 0, so squaring is all.',
-    one: 'This bit is 1, so square and then multiply.',
+    zero: 'r is the result so far. This bit is 0, so r is only squared.',
+    one: 'r is the result so far. This bit is 1, so its square, u, is then multiplied.',
   },
   crt: {
     working: 'Faster: the Chinese remainder theorem',

@@ -3,7 +3,7 @@ import type { rsa as english } from '../en/rsa';
 
 export const rsa: Translation<typeof english> = {
   title: 'RSA',
-  learningOnly: 'Solo per imparare. Le chiavi non si salvano.',
+  learningOnly: 'Solo per imparare',
   cancelled: 'Calcolo annullato prima della fine.',
   intro: {
     title: 'Un lucchetto che tutti possono chiudere',
@@ -28,6 +28,7 @@ export const rsa: Translation<typeof english> = {
     examples: 'Esempi svolti',
     textbook: 'Da manuale',
     paper: 'Articolo RSA, 1978',
+    neverSaved: 'Le chiavi non vengono mai salvate. Non usarle per segreti veri.',
     ready: 'La chiave è pronta. n ha {{bits}} bit.',
   },
   problem: {
@@ -73,7 +74,7 @@ export const rsa: Translation<typeof english> = {
       why: 'La funzione φ(n) di Eulero conta i numeri da 1 a n che non hanno fattori in comune con n. Le potenze modulo n si ripetono ogni φ(n) passi, e trovare φ(n) è difficile quanto trovare p e q.',
       working: 'Perché questa formula',
       count:
-        'Tra i numeri da 1 a n ci sono q multipli di p e p multipli di q. Toglili tutti, poi aggiungi 1, perché n è stato tolto due volte.',
+        'Tra i numeri da 1 a n ci sono q multipli di p e p multipli di q: solo questi hanno un fattore in comune con n. Toglili tutti, poi aggiungi 1, perché n è stato tolto due volte.',
     },
     e: {
       title: 'Scegli l’esponente pubblico e',
@@ -127,6 +128,7 @@ export const rsa: Translation<typeof english> = {
   table: {
     row: 'Riga',
     block: 'Blocco',
+    sideways: 'Scorri di lato per vedere tutto',
     rowOf: 'Riga da svolgere, su {{total, grouped}}',
     blockOf: 'Blocco da seguire, su {{total, grouped}}',
     previous: 'Precedente: {{what}}',
@@ -136,9 +138,10 @@ export const rsa: Translation<typeof english> = {
   euclid: {
     working: 'La tabella di Euclide esteso',
     method:
-      'Si parte da φ(n) e dall’esponente e. Ogni nuova riga è la penultima meno k volte l’ultima, con k il più grande possibile. In ogni riga vale r = x × φ(n) + y × e. Ci si ferma quando r è 1.',
+      'Si parte da φ(n) e dall’esponente e. Ogni nuova riga è la penultima meno k volte l’ultima, con k il più grande possibile. Ci si ferma quando r è 1. In ogni riga vale:',
     given: 'Le prime due righe si limitano a scrivere in questa forma i due numeri di partenza.',
-    quotient: 'k è quante volte intere l’r della riga {{newer}} sta nell’r della riga {{older}}.',
+    quotient:
+      'k è il quoziente intero tra il valore r della riga {{older}} e quello della riga {{newer}}.',
     last: 'L’ultima riga dice che y × e supera di 1 un multiplo di φ(n).',
     negative: 'Questo y è negativo. Sommare φ(n) non cambia nulla modulo φ(n), e dà d.',
     positive: 'Questo y è già compreso tra 0 e φ(n), quindi è proprio d.',
@@ -147,7 +150,7 @@ export const rsa: Translation<typeof english> = {
     working: 'Il tuo libro trova un altro d?',
     note: 'Gli standard come PKCS #1, e alcuni libri, usano la funzione λ(n) di Carmichael al posto di φ(n). È un divisore di φ(n), e le potenze si ripetono già ogni λ(n) passi.',
     smaller:
-      'Si ottiene così l’esponente più piccolo d′. Sono giusti entrambi: d e d′ decifrano ogni messaggio allo stesso modo.',
+      'Si ottiene così un esponente più piccolo. Sono giusti entrambi: decifrano ogni messaggio allo stesso modo.',
     same: 'Per questa chiave i due metodi danno lo stesso d.',
   },
   trace: {
@@ -157,8 +160,8 @@ export const rsa: Translation<typeof english> = {
     bit: 'Bit',
     squared: 'Quadrato',
     multiplied: 'Per {{base}}',
-    zero: 'Questo bit è 0: basta il quadrato.',
-    one: 'Questo bit è 1: prima il quadrato, poi la moltiplicazione.',
+    zero: 'r è il risultato parziale. Questo bit è 0: basta elevarlo al quadrato.',
+    one: 'r è il risultato parziale. Questo bit è 1: il suo quadrato, u, va poi moltiplicato.',
   },
   crt: {
     working: 'Più veloce: il teorema cinese del resto',
@@ -174,7 +177,7 @@ export const rsa: Translation<typeof english> = {
     encrypt: 'Cifra',
     decrypt: 'Decifra',
     sign: 'Firma',
-    break: 'Viola',
+    break: 'Attacca',
     form: 'Tipo di messaggio',
     number: 'Numero',
     text: 'Testo',
