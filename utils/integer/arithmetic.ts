@@ -1,7 +1,16 @@
 import { CalcError } from '@/utils/errors';
 import { spend } from '@/utils/meter';
 
-import { checkSize, fromBigInt, fromLarge, log10, toLarge, type Integer } from './integer';
+import {
+  checkSize,
+  fitsBigInt,
+  fromBigInt,
+  fromLarge,
+  isSmall,
+  log10,
+  toLarge,
+  type Integer,
+} from './integer';
 import { add as addLarge, subtract } from './large/add';
 import { divide } from './large/divide';
 import { compareMagnitudes, negate, withSign } from './large/large';
@@ -48,7 +57,11 @@ export function sub(a: Integer, b: Integer): Integer {
 }
 
 export function mul(a: Integer, b: Integer): Integer {
-  if (typeof a === 'bigint' && typeof b === 'bigint') return fromBigInt(a * b);
+  if (typeof a === 'bigint' && typeof b === 'bigint') {
+    const product = a * b;
+    // Otherwise the factors are converted, which is less work than converting their product.
+    if (isSmall(product)) return product;
+  }
   if (a === 1n) return b;
   if (b === 1n) return a;
   checkSize(log10(a) + log10(b));
@@ -84,16 +97,22 @@ export function mod(a: Integer, b: Integer): Integer {
   return divMod(a, b)[1];
 }
 
+function timesSmall(a: Integer, b: Integer): Integer {
+  return (a as bigint) * (b as bigint);
+}
+
 /** `exponent` is a whole number ≥ 0. */
 export function pow(x: Integer, exponent: number): Integer {
   if (exponent === 0) return 1n;
   if (x === 0n || x === 1n) return x;
   if (x === -1n) return exponent % 2 === 0 ? 1n : x;
-  checkSize(log10(x) * exponent);
+  const log = log10(x) * exponent;
+  checkSize(log);
+  const times = typeof x === 'bigint' && fitsBigInt(log * Math.log2(10) + 1) ? timesSmall : mul;
   let result: Integer = x;
   for (let bit = 30 - Math.clz32(exponent); bit >= 0; bit--) {
-    result = mul(result, result);
-    if ((exponent >> bit) & 1) result = mul(result, x);
+    result = times(result, result);
+    if ((exponent >> bit) & 1) result = times(result, x);
   }
   return result;
 }

@@ -12,8 +12,8 @@ const text = (x, base) => x.toString(base).toUpperCase();
 /** Compares as a boolean: printing two long numbers on failure would take minutes. */
 function expectSame(actual, expected) {
   expect(Z.toBigInt(actual) === expected).toBe(true);
-  if (abs(expected) < 1n << 4000n) expect(typeof actual).toBe('bigint');
-  if (abs(expected) >= 1n << 4200n) expect(typeof actual).toBe('object');
+  if (abs(expected) < 1n << 2000n) expect(typeof actual).toBe('bigint');
+  if (abs(expected) >= 1n << 2100n) expect(typeof actual).toBe('object');
 }
 
 function euclid(a, b) {
@@ -37,7 +37,7 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
       }),
       { numRuns },
     );
-  const any = fc.oneof(integers(1, 5000), integers(3900, 4400), integers(2000, 150_000));
+  const any = fc.oneof(integers(1, 5000), integers(1900, 2200), integers(2000, 150_000));
   const bases = fc.constantFrom(2, 8, 10, 16);
 
   test('add, sub and compare', () => {
@@ -177,7 +177,7 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
     });
   });
 
-  test.each([40, 130, 390, 410, 1500, 21_000])('a rho walk finds 1009 in %i bits', (bits) => {
+  test.each([40, 130, 340, 350, 1500, 21_000])('a rho walk finds 1009 in %i bits', (bits) => {
     const n = from(1009n * (seededBits(bits, bits) | 1n));
     const walk = Z.rhoWalk(n, 1);
     walk.skip(150);

@@ -3,12 +3,12 @@ import { CalcError } from '@/utils/errors';
 
 import { inRadix } from './large/convert';
 import { largeFromBigInt, largeToBigInt, radixFor } from './large/digits';
-import { DECIMAL, leadingValue, type Large, type Radix } from './large/large';
+import { DECIMAL, leadingValue, single, type Large, type Radix } from './large/large';
 import { compileKernels, hasKernels } from './runtime';
 import { thresholds } from './thresholds';
 
 /**
- * A bigint always has at most `bigintBits` bits, and a Large always has at least 4,000. Between
+ * A bigint always has at most `bigintBits` bits, and a Large always has at least 2,000. Between
  * the two a value may be either, which spares a conversion where results hover at the boundary.
  */
 export type Integer = bigint | Large;
@@ -16,7 +16,7 @@ export type Integer = bigint | Large;
 /** No Integer has more decimal digits than this; operations past it throw `tooLarge`. */
 export const MAX_DIGITS = 100_000_000;
 
-const MIN_LARGE_LIMBS = 252;
+const MIN_LARGE_LIMBS = 127;
 
 /** Without kernels: the product of two still fits Hermes' cap of 65,536 bits. */
 let bigintBits = 32_000;
@@ -63,15 +63,21 @@ export function checkSize(log: number): void {
 export function toLarge(x: Integer): Large {
   if (typeof x !== 'bigint') return inRadix(x, workingRadix);
   if (!hasKernels()) throw new CalcError('needsWebAssembly');
-  return largeFromBigInt(x, workingRadix);
+  return x >= 0n && x < 65_536n
+    ? single(workingRadix, Number(x))
+    : inRadix(largeFromBigInt(x), workingRadix);
 }
 
 export function fromLarge(x: Large): Integer {
   return x.limbs.length < MIN_LARGE_LIMBS || !hasKernels() ? fromBigInt(largeToBigInt(x)) : x;
 }
 
+export function isSmall(x: bigint): boolean {
+  return x < upper && x > lower;
+}
+
 export function fromBigInt(x: bigint): Integer {
-  return x < upper && x > lower ? x : toLarge(x);
+  return isSmall(x) ? x : toLarge(x);
 }
 
 /** For values known to fit the runtime's own BigInt. */

@@ -4,9 +4,10 @@ import { log10, toBigInt, type Integer } from './integer';
 import { MARGIN } from './large/coefficients';
 import { hasKernels, type Workspace } from './runtime';
 import { bitLength } from './text';
-import { thresholds } from './thresholds';
 
 const INTEGER_BITS = 29;
+/** As many as the kernel unrolls. A longer modulus is faster in doubles. */
+const INTEGER_DIGITS = 12;
 /** N stays below B^n / 16. */
 const HEADROOM = 4;
 /** A modulus above 10^this is served better by the transform. */
@@ -47,9 +48,11 @@ export class Montgomery {
   constructor(modulus: Integer) {
     this.modulus = toBigInt(modulus);
     const bits = bitLength(modulus) + HEADROOM;
-    const inDoubles = bits > thresholds.montgomeryDoubleBits;
+    const inDoubles = bits > INTEGER_BITS * INTEGER_DIGITS;
     this.width = inDoubles ? doubleDigitBits(bits) : INTEGER_BITS;
-    this.count = inDoubles ? 2 * Math.ceil(bits / this.width / 2) : Math.ceil(bits / this.width);
+    this.count = inDoubles
+      ? 2 * Math.ceil(bits / this.width / 2)
+      : Math.max(2, Math.ceil(bits / this.width));
     this.cost = 30 + (this.count * this.count) / 4;
     const inverse = negatedInverse(this.modulus, this.width * (inDoubles ? this.count : 1));
     this.constants = [this.modulus, inverse].map((x) => this.digitsOf(x));

@@ -3,7 +3,6 @@ import { spend } from '@/utils/meter';
 import { abs } from './arithmetic';
 import { log10, type Integer } from './integer';
 import { largeFromBigInt } from './large/digits';
-import { BINARY } from './large/large';
 import { hasKernels, withWorkspace } from './runtime';
 
 const STEPS_A_CALL = 4_000_000;
@@ -36,7 +35,7 @@ export function remainders(x: Integer, divisors: Uint32Array): Uint32Array {
     const size = abs(x) as bigint;
     return divisors.map((divisor) => Number(size % BigInt(divisor)));
   }
-  const { limbs, radix } = typeof x === 'bigint' ? largeFromBigInt(x, BINARY) : x;
+  const { limbs, radix } = typeof x === 'bigint' ? largeFromBigInt(x) : x;
   return withWorkspace((space) => {
     const number = space.allocate(limbs.length * 4);
     const at = space.allocate(divisors.length * 4);

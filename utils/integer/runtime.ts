@@ -1,5 +1,7 @@
 import { CalcError } from '@/utils/errors';
 
+import { newLimbs } from './large/pool';
+
 type Kernel = (...args: number[]) => number;
 
 /** The exports of kernels/index.ts. */
@@ -18,6 +20,7 @@ export type Kernels = Record<
   | 'montgomerySetup'
   | 'multiplyLeaves'
   | 'pack'
+  | 'rebase'
   | 'remainders'
   | 'rhoSteps'
   | 'unpack'
@@ -31,7 +34,9 @@ const KEEP_BYTES = 96 * 2 ** 20;
 const MAX_BYTES = 2 ** 31;
 /** Kernels work in whole vectors, and may touch this much on either side of an allocation. */
 const SLACK = 64;
-const POINT_BYTES = 32;
+export const POINT_BYTES = 32;
+/** Up to this many limbs, a loop is done before a view of them is made. */
+const COPY_BY_LOOP = 64;
 
 /**
  * A kernel instance and its memory: the twiddle table, then scratch space that lives only until
@@ -83,7 +88,10 @@ export class Workspace {
     const start = at / 4;
     let end = start + count;
     while (end > start && ints[end - 1] === 0) end--;
-    return ints.slice(start, end);
+    const limbs = newLimbs(end - start);
+    if (limbs.length > COPY_BY_LOOP) limbs.set(ints.subarray(start, end));
+    else for (let i = 0; i < limbs.length; i++) limbs[i] = ints[start + i];
+    return limbs;
   }
 
   private grow(): void {

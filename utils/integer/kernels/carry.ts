@@ -11,17 +11,17 @@ export function widen(out: usize, limbs: usize, count: usize): void {
 /** Adds `amount` at the limb `at`, and returns what is carried out past `end`. */
 function ripple(at: usize, end: usize, amount: f64, radix: f64): f64 {
   const inverse = 1 / radix;
-  for (; amount != 0 && at < end; at += 4) {
-    const sum = amount + <f64>load<i32>(at);
+  for (; amount !== 0 && at < end; at += 4) {
+    const sum = amount + f64(load<i32>(at));
     amount = floor((sum + 0.5) * inverse);
-    store<i32>(at, <i32>(sum - amount * radix));
+    store<i32>(at, i32(sum - amount * radix));
   }
   return amount;
 }
 
 /** Replaces x by radix^n − x. */
 function complement(at: usize, end: usize, radix: f64): void {
-  const top = i32x4.splat(<i32>radix - 1);
+  const top = i32x4.splat(i32(radix) - 1);
   for (let p = at; p < end; p += 16) v128.store(p, i32x4.sub(top, v128.load(p)));
   ripple(at, end, 1, radix);
 }

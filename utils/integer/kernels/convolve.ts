@@ -8,8 +8,8 @@ function addBlock(out: usize, a: usize, b: usize, k: i32, first: i32, last: i32)
   let s1 = v128.load(out, 16);
   let s2 = v128.load(out, 32);
   let s3 = v128.load(out, 48);
-  let x = a + <usize>(k - first - 3) * 8;
-  for (let y = b + <usize>first * 8, end = b + <usize>last * 8; y < end; y += 32, x -= 32) {
+  let x = a + usize(k - first - 3) * 8;
+  for (let y = b + usize(first) * 8, end = b + usize(last) * 8; y < end; y += 32, x -= 32) {
     const b0 = v128.load64_splat(y);
     const b1 = v128.load64_splat(y, 8);
     const b2 = v128.load64_splat(y, 16);
@@ -43,7 +43,7 @@ export function convolve(
 ): void {
   for (let k = from; k < to; k += 8) {
     inline.always(
-      addBlock(out + <usize>k * 8, a, b, k, max(0, k - aCount + 1), min(bCount, k + 8)),
+      addBlock(out + usize(k) * 8, a, b, k, max(0, k - aCount + 1), min(bCount, k + 8)),
     );
   }
 }
@@ -58,7 +58,7 @@ export function convolveSquare(out: usize, a: usize, count: i32): void {
   const diagonal = f64x2(0.5, 1);
   for (let k = 0; k < 2 * count - 1; k += 8, out += 64) {
     inline.always(addBlock(out, a, a, k, max(0, k - count + 1) & ~3, k >> 1));
-    const x = a + <usize>k * 4;
+    const x = a + usize(k) * 4;
     const x0 = v128.load64_splat(x);
     const x1 = v128.load64_splat(x, 8);
     const x2 = v128.load64_splat(x, 16);

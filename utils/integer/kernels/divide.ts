@@ -36,7 +36,7 @@ export function divideRows(
       v128.store(r, sub(v128.load(r), mul(factor, v128.load(d))));
       v128.store(r, sub(v128.load(r, 16), mul(factor, v128.load(d, 16))), 16);
     }
-    if (from == 0) break;
+    if (from === 0) break;
     store<f64>(top - 8, load<f64>(top - 8) + load<f64>(top) * radix);
     store<f64>(top, 0);
   }

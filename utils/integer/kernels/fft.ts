@@ -8,15 +8,15 @@ import { add, cross, dot, sub } from './simd';
 /** Fills the table for the nodes from 2^depth to 2^(depth + 1) − 1. */
 export function fillTwiddles(table: usize, depth: i32): void {
   const count = 1 << depth;
-  const step = Math.PI / <f64>count;
+  const step = Math.PI / f64(count);
   for (let j = 0, reversed = 0; j < count; j += 2) {
-    const at = table + <usize>(count + j) * 32;
+    const at = table + usize(count + j) * 32;
     for (let lane: usize = 0; lane < 2; lane++) {
-      NativeMath.sincos((<f64>reversed + 0.125 + 0.5 * <f64>lane) * step);
+      NativeMath.sincos((f64(reversed) + 0.125 + 0.5 * f64(lane)) * step);
       store<f64>(at + lane * 8, NativeMath.sincos_cos);
       store<f64>(at + lane * 8, NativeMath.sincos_sin, 16);
     }
-    if (depth == 0) return;
+    if (depth === 0) return;
     // A right child's twiddle is i times its sibling's.
     v128.store(at, f64x2.neg(v128.load(at, 16)), 32);
     v128.store(at, v128.load(at), 48);

@@ -7,6 +7,7 @@ export { multiplyLeaves } from './fft-leaves';
 export { pack, unpack } from './fft-pack';
 export { lehmer } from './lehmer';
 export { montgomeryMultiply, montgomerySetup, rhoSteps } from './montgomery';
+export { rebase } from './rebase';
 export { remainders, residue } from './residue';
 
 export function heapBase(): usize {

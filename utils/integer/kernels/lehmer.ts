@@ -5,7 +5,7 @@ import { add, dot, mul, sub, swap } from './simd';
 
 /** Limb `index` of the pair's first (`lane` 0) or second (`lane` 8) number; 0 below the lowest. */
 function limb(pair: usize, index: i32, lane: usize): i64 {
-  return index < 0 ? 0 : <i64>load<f64>(pair + <usize>index * 16 + lane);
+  return index < 0 ? 0 : i64(load<f64>(pair + <usize>index * 16 + lane));
 }
 
 function top3(pair: usize, count: i32, lane: usize, radix: i64): i64 {
@@ -26,20 +26,20 @@ function combine(p: usize, count: i32, pairs: usize, same: v128, other: v128, ra
   const half = f64x2.splat(0.5);
   let carry = f64x2.splat(0);
   let waiting = carry;
-  for (const end = p + <usize>count * pairs * 16; p < end; p += 16) {
+  for (const end = p + usize(count) * pairs * 16; p < end; p += 16) {
     const x = v128.load(p);
     const sum = dot(same, x, other, swap(x));
     const next = f64x2.floor(mul(add(add(sum, half), carry), inverse));
     v128.store(p, sub(add(sum, carry), mul(next, base)));
-    carry = pairs == 1 ? next : waiting;
+    carry = pairs === 1 ? next : waiting;
     waiting = next;
   }
 }
 
 /** Writes every `step`th double, `count` in all, as limbs. */
 function narrow(out: usize, from: usize, step: usize, count: i32): void {
-  for (let i: usize = 0; i < <usize>count; i++) {
-    store<i32>(out + i * 4, <i32>load<f64>(from + i * step));
+  for (let i: usize = 0; i < usize(count); i++) {
+    store<i32>(out + i * 4, i32(load<f64>(from + i * step)));
   }
 }
 
@@ -59,7 +59,7 @@ export function lehmer(
   work: usize,
   radix: i32,
 ): i32 {
-  const row = <usize>size * 4;
+  const row = usize(size) * 4;
   const cofactors = work + row * 4;
   for (let i: usize = 0; i < row; i += 4) {
     v128.store(work + i * 4, f64x2(load<i32>(limbs + i), load<i32>(limbs + row + i)));
@@ -68,12 +68,12 @@ export function lehmer(
   store<f64>(cofactors, 1, 24);
   let steps = 0;
   for (let count = size, cofactorCount = 1; ;) {
-    while (limb(work, count - 1, 0) == 0) count--;
+    while (limb(work, count - 1, 0) === 0) count--;
     let second = count;
-    while (second > target && limb(work, second - 1, 8) == 0) second--;
+    while (second > target && limb(work, second - 1, 8) === 0) second--;
     if (second <= target) break;
 
-    const scale = ((<i64>1) << 62) / (top3(work, count, 0, radix) + 1);
+    const scale = (i64(1) << 62) / (top3(work, count, 0, radix) + 1);
     let a = leading(work, count, 0, radix, scale);
     let b = leading(work, count, 8, radix, scale);
     let w: i64 = 1;
@@ -96,16 +96,16 @@ export function lehmer(
       z = next;
       steps++;
     }
-    if (steps == before) break;
+    if (steps === before) break;
 
-    const same = f64x2(<f64>w, <f64>z);
-    const other = f64x2(<f64>y, <f64>x);
+    const same = f64x2(f64(w), f64(z));
+    const other = f64x2(f64(y), f64(x));
     const sign = f64x2.splat((steps - before) & 1 ? -1 : 1);
     inline.always(combine(work, count, 1, mul(same, sign), f64x2.neg(mul(other, sign)), radix));
     if (!track) continue;
     cofactorCount += 3;
     inline.always(combine(cofactors, cofactorCount, 2, same, other, radix));
-    while (load<f64>(cofactors + <usize>cofactorCount * 32 - 8) == 0) cofactorCount--;
+    while (load<f64>(cofactors + usize(cofactorCount) * 32 - 8) === 0) cofactorCount--;
   }
   narrow(limbs, work, 16, size);
   narrow(limbs + row, work + 8, 16, size);

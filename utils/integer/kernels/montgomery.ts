@@ -29,38 +29,78 @@ export function montgomerySetup(
   work: usize,
 ): void {
   count = digits;
-  inDoubles = bits != INTEGER_BITS;
-  base = <f64>(1 << bits);
+  inDoubles = bits !== INTEGER_BITS;
+  base = f64(1 << bits);
   modulus = modulusAt;
   inverse = inverseAt;
   quotient = spare;
   product = work;
 }
 
-/** Column by column, in one register: at most 30 products below 2^58 meet in a column. */
-function multiplyIntegers(out: usize, a: usize, b: usize, bytes: usize): void {
+/** What row x, with quotient digit q, adds at digit j. */
+function row(x: i64, b: usize, q: i64, n: usize, j: usize): i64 {
+  return x * load<i64>(b + j * 8) + q * load<i64>(n + j * 8);
+}
+
+/** Row by row, for 2 to 12 digits, with the sum in registers: it never nears 2^63. */
+function multiplyIntegers(out: usize, a: usize, b: usize, digits: usize): void {
   const n = modulus;
-  const q = quotient;
   const factor = load<i64>(inverse);
-  let sum: i64 = 0;
-  for (let k: usize = 0; k < bytes; k += 8) {
-    let column = load<i64>(a + k) * load<i64>(b);
-    for (let j: usize = 0; j < k; j += 8) {
-      column += load<i64>(a + j) * load<i64>(b + k - j) + load<i64>(q + j) * load<i64>(n + k - j);
-    }
-    sum += column;
-    const digit = (sum * factor) & MASK;
-    store<i64>(q + k, digit);
-    sum = (sum + digit * load<i64>(n)) >> INTEGER_BITS;
+  let t0: i64 = 0;
+  let t1: i64 = 0;
+  let t2: i64 = 0;
+  let t3: i64 = 0;
+  let t4: i64 = 0;
+  let t5: i64 = 0;
+  let t6: i64 = 0;
+  let t7: i64 = 0;
+  let t8: i64 = 0;
+  let t9: i64 = 0;
+  let t10: i64 = 0;
+  for (const end = a + digits * 8; a < end; a += 8) {
+    const x = load<i64>(a);
+    const low = t0 + x * load<i64>(b);
+    const q = (low * factor) & MASK;
+    t0 = ((low + q * load<i64>(n)) >> INTEGER_BITS) + (t1 + row(x, b, q, n, 1));
+    t1 = t2 + row(x, b, q, n, 2);
+    if (digits <= 3) continue;
+    t2 = t3 + row(x, b, q, n, 3);
+    if (digits <= 4) continue;
+    t3 = t4 + row(x, b, q, n, 4);
+    if (digits <= 5) continue;
+    t4 = t5 + row(x, b, q, n, 5);
+    if (digits <= 6) continue;
+    t5 = t6 + row(x, b, q, n, 6);
+    if (digits <= 7) continue;
+    t6 = t7 + row(x, b, q, n, 7);
+    if (digits <= 8) continue;
+    t7 = t8 + row(x, b, q, n, 8);
+    if (digits <= 9) continue;
+    t8 = t9 + row(x, b, q, n, 9);
+    if (digits <= 10) continue;
+    t9 = t10 + row(x, b, q, n, 10);
+    if (digits <= 11) continue;
+    t10 = row(x, b, q, n, 11);
   }
-  for (let k: usize = 8; k < bytes; k += 8) {
-    for (let j = k, i = bytes - 8; j < bytes; j += 8, i -= 8) {
-      sum += load<i64>(a + j) * load<i64>(b + i) + load<i64>(q + j) * load<i64>(n + i);
-    }
-    store<i64>(out + k - 8, sum & MASK);
-    sum >>= INTEGER_BITS;
+  const t = product;
+  store<i64>(t, t0, 0);
+  store<i64>(t, t1, 8);
+  store<i64>(t, t2, 16);
+  store<i64>(t, t3, 24);
+  store<i64>(t, t4, 32);
+  store<i64>(t, t5, 40);
+  store<i64>(t, t6, 48);
+  store<i64>(t, t7, 56);
+  store<i64>(t, t8, 64);
+  store<i64>(t, t9, 72);
+  store<i64>(t, t10, 80);
+  let carry: i64 = 0;
+  for (let i: usize = 0; i < digits * 8 - 8; i += 8) {
+    carry += load<i64>(t + i);
+    store<i64>(out + i, carry & MASK);
+    carry >>= INTEGER_BITS;
   }
-  store<i64>(out + bytes - 8, sum);
+  store<i64>(out + digits * 8 - 8, carry);
 }
 
 /** Two rounds of carries, neither a chain, bring coefficients to about ±B/2, modulo B^n. */
@@ -85,14 +125,14 @@ function balance(out: usize, from: usize, carryIn: f64): void {
 
 /** T = a·b, q = T·inverse mod B^n, out = (T + q·N) / B^n: one whole product and two halves. */
 function multiplyDoubles(out: usize, a: usize, b: usize): void {
-  const n = <i32>count;
+  const n = i32(count);
   const high = product + count * 8;
   const low = high + count * 8 + 64;
   for (let p = product, end = low + count * 8 + 64; p < end; p += 32) {
     v128.store(p, f64x2.splat(0));
     v128.store(p, f64x2.splat(0), 16);
   }
-  if (a == b) convolveSquare(product, a, n);
+  if (a === b) convolveSquare(product, a, n);
   else convolve(product, a, n, b, n, 0, 2 * n - 1);
   balance(quotient, product, 0);
   convolve(low, inverse, n, quotient, n, 0, n);
@@ -105,7 +145,7 @@ function multiplyDoubles(out: usize, a: usize, b: usize): void {
 /** `out` may be `a` or `b`. */
 export function montgomeryMultiply(out: usize, a: usize, b: usize): void {
   if (inDoubles) multiplyDoubles(out, a, b);
-  else multiplyIntegers(out, a, b, count * 8);
+  else multiplyIntegers(out, a, b, count);
 }
 
 function subtract(out: usize, a: usize, b: usize): void {
@@ -122,7 +162,7 @@ export function rhoSteps(steps: i32, c: i32, x: usize, y: usize, total: usize, s
     montgomeryMultiply(y, y, y);
     if (inDoubles) store<f64>(y, load<f64>(y) + c);
     else store<i64>(y, load<i64>(y) + c);
-    if (total == 0) continue;
+    if (total === 0) continue;
     subtract(spare, x, y);
     montgomeryMultiply(total, total, spare);
   }

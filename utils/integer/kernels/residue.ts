@@ -8,9 +8,9 @@ const POWERS = memory.data(257 * 4, 16);
 
 /** The number's remainder by PRIME. It overwrites the three limbs after the last. */
 export function residue(limbs: usize, count: usize, radix: u32): u64 {
-  if (load<u32>(POWERS, 4) != radix) {
+  if (load<u32>(POWERS, 4) !== radix) {
     for (let i: usize = 0, power: u64 = 1; i <= BLOCK; i++, power = (power * radix) % PRIME) {
-      store<u32>(POWERS + i * 4, <u32>power);
+      store<u32>(POWERS + i * 4, u32(power));
     }
   }
   v128.store(limbs + count * 4, i32x4.splat(0));
@@ -26,7 +26,7 @@ export function residue(limbs: usize, count: usize, radix: u32): u64 {
         i64x2.add(i64x2.extmul_low_i32x4_u(x, y), i64x2.extmul_high_i32x4_u(x, y)),
       );
     }
-    const block = <u64>(i64x2.extract_lane(sum, 0) + i64x2.extract_lane(sum, 1));
+    const block = u64(i64x2.extract_lane(sum, 0) + i64x2.extract_lane(sum, 1));
     result = (result * load<u32>(POWERS + BLOCK * 4) + block) % PRIME;
     count = start;
   }

@@ -1,6 +1,7 @@
 import { spend } from '@/utils/meter';
 
 import { compareMagnitudes, large, negate, type Large } from './large';
+import { newLimbs } from './pool';
 
 /** Adds `limbs` to `total` from limb `offset` on. The sum must fit. */
 export function addInto(total: Int32Array, offset: number, limbs: Int32Array, radix: number): void {
@@ -18,7 +19,9 @@ export function addInto(total: Int32Array, offset: number, limbs: Int32Array, ra
   total[at]++;
 }
 
-function subtractFrom(total: Int32Array, limbs: Int32Array, radix: number): void {
+function subtractMagnitudes({ limbs: from, radix }: Large, { limbs }: Large): Int32Array {
+  const total = newLimbs(from.length);
+  total.set(from);
   let borrow = 0;
   let at = 0;
   for (; at < limbs.length; at++) {
@@ -26,14 +29,15 @@ function subtractFrom(total: Int32Array, limbs: Int32Array, radix: number): void
     borrow = difference >> 31;
     total[at] = difference + (radix & borrow);
   }
-  if (borrow === 0) return;
+  if (borrow === 0) return total;
   while (total[at] === 0) total[at++] = radix - 1;
   total[at]--;
+  return total;
 }
 
 function addMagnitudes(long: Large, short: Large): Int32Array {
   if (long.limbs.length < short.limbs.length) return addMagnitudes(short, long);
-  const total = new Int32Array(long.limbs.length + 1);
+  const total = newLimbs(long.limbs.length + 1);
   total.set(long.limbs);
   addInto(total, 0, short.limbs, long.radix);
   return total;
@@ -44,10 +48,9 @@ export function add(a: Large, b: Large): Large {
   if (a.limbs.length === 0) return b;
   spend(200 + a.limbs.length + b.limbs.length);
   if (a.negative === b.negative) return large(a.radix, addMagnitudes(a, b), a.negative);
-  const aWins = compareMagnitudes(a, b) >= 0;
-  const total = (aWins ? a : b).limbs.slice();
-  subtractFrom(total, (aWins ? b : a).limbs, a.radix);
-  return large(a.radix, total, (aWins ? a : b).negative);
+  return compareMagnitudes(a, b) >= 0
+    ? large(a.radix, subtractMagnitudes(a, b), a.negative)
+    : large(a.radix, subtractMagnitudes(b, a), b.negative);
 }
 
 export function subtract(a: Large, b: Large): Large {

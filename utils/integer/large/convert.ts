@@ -3,24 +3,34 @@
  * neighbours are joined level by level as high · power + low in the arithmetic of the new radix.
  * All the products of a level share the power's transform.
  */
-import { withProgress } from '@/utils/meter';
+import { spend, withProgress } from '@/utils/meter';
 
-import { thresholds } from '../thresholds';
+import { withWorkspace } from '../runtime';
 import { add } from './add';
-import { largeFromBigInt, largeToBigInt } from './digits';
+import { MARGIN, readCoefficients } from './coefficients';
 import { large, shiftLimbs, single, slice, withSign, type Large, type Radix } from './large';
 import { multiply, sumsOfProducts } from './multiply';
 
 /** The limbs of a magnitude in the other radix, for as long as it lives. */
 const converted = new WeakMap<Int32Array, Int32Array>();
 
-function convertLeaf(x: Large, radix: Radix): Large {
-  return largeFromBigInt(largeToBigInt(x), radix);
+/** One fewer than the rows of the table in kernels/rebase.ts. */
+const LEAF_LIMBS = 135;
+
+function convertLeaf({ limbs, radix: from }: Large, radix: Radix): Large {
+  const size = Math.ceil(limbs.length * 1.04);
+  spend(300 + (size * size) / 16);
+  return withWorkspace((space) => {
+    const at = space.allocate(limbs.length * 4);
+    const coefficients = space.zeros(size, MARGIN);
+    space.write(at, limbs);
+    space.kernels.rebase(coefficients, size, at, limbs.length, from, radix);
+    return readCoefficients(space, coefficients, size, radix);
+  });
 }
 
-function convert(x: Large, radix: Radix): Large {
-  const levels = Math.ceil(Math.log2(x.limbs.length / thresholds.conversionLimbs));
-  if (levels <= 0) return convertLeaf(x, radix);
+function convertMagnitude(x: Large, radix: Radix): Large {
+  const levels = Math.ceil(Math.log2(x.limbs.length / LEAF_LIMBS));
   const leaf = Math.ceil(x.limbs.length / (1 << levels));
   let parts = Array.from({ length: 1 << levels }, (_, i) =>
     convertLeaf(slice(x, i * leaf, (i + 1) * leaf), radix),
@@ -40,9 +50,10 @@ function convert(x: Large, radix: Radix): Large {
 
 export function inRadix(x: Large, radix: Radix): Large {
   if (x.radix === radix) return x;
+  if (x.limbs.length <= LEAF_LIMBS) return withSign(convertLeaf(x, radix), x.negative);
   let limbs = converted.get(x.limbs);
   if (!limbs) {
-    limbs = convert(withSign(x, false), radix).limbs;
+    limbs = convertMagnitude(x, radix).limbs;
     converted.set(x.limbs, limbs);
     converted.set(limbs, x.limbs);
   }

@@ -3,6 +3,7 @@ import type { Base } from '@/types/value';
 import { spend } from '@/utils/meter';
 
 import { BINARY, DECIMAL, large, type Large, type Radix } from './large';
+import { newLimbs } from './pool';
 
 const LIMB_DIGITS = 5;
 const LIMB_BITS = 16;
@@ -25,7 +26,7 @@ export function countDigits({ limbs }: Large, base: Base): number {
 }
 
 function parseDecimal(text: string): Int32Array {
-  const limbs = new Int32Array(Math.ceil(text.length / LIMB_DIGITS));
+  const limbs = newLimbs(Math.ceil(text.length / LIMB_DIGITS));
   let end = text.length;
   for (let i = 0; end >= LIMB_DIGITS; i++, end -= LIMB_DIGITS) {
     limbs[i] =
@@ -41,7 +42,7 @@ function parseDecimal(text: string): Int32Array {
 }
 
 function parseBits(text: string, width: number): Int32Array {
-  const limbs = new Int32Array(Math.ceil((text.length * width) / LIMB_BITS));
+  const limbs = newLimbs(Math.ceil((text.length * width) / LIMB_BITS));
   let pending = 0;
   let bits = 0;
   let count = 0;
@@ -67,10 +68,17 @@ export function parseDigits(text: string, base: Base, negative: boolean): Large 
   return large(radixFor(base), limbs, negative);
 }
 
+const shortCodes = new Uint8Array(16_384);
+
+/** Room for `count` character codes, valid until the next call. */
+function codesFor(count: number): Uint8Array {
+  return count <= shortCodes.length ? shortCodes.subarray(0, count) : new Uint8Array(count);
+}
+
 function decimalCodes(limbs: Int32Array, low: number, high: number): Uint8Array {
   const first = Math.floor(low / LIMB_DIGITS);
   const last = Math.ceil(high / LIMB_DIGITS);
-  const codes = new Uint8Array((last - first) * LIMB_DIGITS);
+  const codes = codesFor((last - first) * LIMB_DIGITS);
   for (let i = last - 1, at = 0; i >= first; i--, at += LIMB_DIGITS) {
     const limb = limbs[i];
     const tens = (limb / 10) | 0;
@@ -87,12 +95,20 @@ function decimalCodes(limbs: Int32Array, low: number, high: number): Uint8Array 
 }
 
 function bitCodes(limbs: Int32Array, low: number, high: number, width: number): Uint8Array {
-  const codes = new Uint8Array(high - low);
+  const codes = codesFor(high - low);
   const mask = (1 << width) - 1;
   let next = Math.floor((low * width) / LIMB_BITS);
   let bits = LIMB_BITS - ((low * width) % LIMB_BITS);
   let pending = limbs[next++] >> (LIMB_BITS - bits);
   for (let at = codes.length - 1; at >= 0; at--) {
+    // Whole limbs of hexadecimal digits, by far the commonest case, need no bookkeeping.
+    for (; width === 4 && bits === 0 && at > 3; at -= 4) {
+      const limb = limbs[next++];
+      codes[at] = DIGIT_CODES[limb & 15];
+      codes[at - 1] = DIGIT_CODES[(limb >> 4) & 15];
+      codes[at - 2] = DIGIT_CODES[(limb >> 8) & 15];
+      codes[at - 3] = DIGIT_CODES[limb >> 12];
+    }
     if (bits < width) {
       if (next < limbs.length) pending |= limbs[next++] << bits;
       bits += LIMB_BITS;
@@ -119,10 +135,10 @@ export function formatDigits(x: Large, base: Base, start = 0, count = Infinity):
   );
 }
 
-export function largeFromBigInt(x: bigint, radix: Radix): Large {
-  const base = radix === DECIMAL ? 10 : 16;
+/** In the binary radix, which is linear time. */
+export function largeFromBigInt(x: bigint): Large {
   const negative = x < 0n;
-  return parseDigits((negative ? -x : x).toString(base), base, negative);
+  return parseDigits((negative ? -x : x).toString(16), 16, negative);
 }
 
 export function largeToBigInt(x: Large): bigint {

@@ -3,6 +3,7 @@ import { spend } from '@/utils/meter';
 import { withWorkspace } from '../runtime';
 import { MARGIN, readCoefficients, writeCoefficients } from './coefficients';
 import { large, leadingValue, type Large } from './large';
+import { newLimbs } from './pool';
 
 const PRODUCTS_A_CALL = 4_000_000;
 
@@ -11,7 +12,7 @@ export function divideShort({ limbs, radix }: Large, b: Large): [Large, Large] {
   spend(300 + 8 * limbs.length);
   const divisor = leadingValue(b, 2);
   const inverse = 1 / divisor;
-  const quotient = new Int32Array(limbs.length);
+  const quotient = newLimbs(limbs.length);
   let rest = 0;
   for (let i = limbs.length - 1; i >= 0; i--) {
     rest = rest * radix + limbs[i];

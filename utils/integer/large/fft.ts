@@ -4,14 +4,13 @@
  *
  * A real polynomial of degree below 4V is known from its remainder modulo X^2V − i. Since
  * X^2n − t² = (X^n − t)(X^n + t), that remainder splits in two, again and again: for example
- * a + bX modulo X² − t² becomes a + bt and a − bt. Splitting stops at leaves of 4 to 7 points,
- * which are multiplied directly, so V can be 4, 5, 6 or 7 times a power of two.
+ * a + bX modulo X² − t² becomes a + bt and a − bt. Splitting stops at leaves of 3 to 5 points,
+ * which are multiplied directly, so V can be 3, 4 or 5 times a power of two.
  */
 import { spend } from '@/utils/meter';
 
-import type { Workspace } from '../runtime';
+import { POINT_BYTES, type Workspace } from '../runtime';
 
-export const POINT_BYTES = 32;
 /** Nodes up to this size fit the first-level cache, and are transformed level by level. */
 const CACHED_BYTES = 24 * 1024;
 const LEAVES_A_CALL = 4096;
@@ -26,8 +25,8 @@ export interface Plan {
 /** The shortest transform that holds `coefficients` coefficients. */
 export function planFor(coefficients: number): Plan {
   let depth = 1;
-  while (28 << depth < coefficients) depth++;
-  const leaf = Math.max(4, Math.ceil(coefficients / (4 << depth)));
+  while (20 << depth < coefficients) depth++;
+  const leaf = Math.max(3, Math.ceil(coefficients / (4 << depth)));
   return { points: leaf << depth, leaf, depth };
 }
 

@@ -1,3 +1,5 @@
+import { newLimbs } from './pool';
+
 /** A limb is five decimal digits or sixteen bits: one coefficient of a transform either way. */
 export const DECIMAL = 100_000;
 export const BINARY = 65_536;
@@ -27,7 +29,9 @@ export function large(radix: Radix, limbs: Int32Array, negative = false): Large 
 
 /** A whole number below the radix. */
 export function single(radix: Radix, limb: number): Large {
-  return large(radix, new Int32Array(1).fill(limb));
+  const limbs = newLimbs(limb === 0 ? 0 : 1);
+  if (limb !== 0) limbs[0] = limb;
+  return large(radix, limbs);
 }
 
 export function withSign(x: Large, negative: boolean): Large {
@@ -47,7 +51,7 @@ export function slice(x: Large, from: number, to = x.limbs.length): Large {
 export function shiftLimbs(x: Large, places: number): Large {
   if (places === 0 || x.limbs.length === 0) return x;
   if (places < 0) return slice(x, -places);
-  const limbs = new Int32Array(x.limbs.length + places);
+  const limbs = newLimbs(x.limbs.length + places);
   limbs.set(x.limbs, places);
   return large(x.radix, limbs, x.negative);
 }

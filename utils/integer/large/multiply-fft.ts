@@ -5,8 +5,8 @@
  * is accepted only if every coefficient is below 2^49 and within ⅛ of a whole number, and its
  * remainder by a 31-bit prime is the one that the operands' remainders predict.
  */
-import { withWorkspace, type Workspace } from '../runtime';
-import { forward, inverse, multiplyPoints, planFor, POINT_BYTES, type Plan } from './fft';
+import { POINT_BYTES, withWorkspace, type Workspace } from '../runtime';
+import { forward, inverse, multiplyPoints, planFor, type Plan } from './fft';
 import { large, type Large } from './large';
 
 export type Term = readonly [Large, Large];

@@ -27,13 +27,13 @@ function multiplyNarrower(a: Large, b: Large, splits = 1): Large {
   return add(multiply(high, single(a.radix, 1 << HALF_LIMB_BITS)), low);
 }
 
-function isShort(x: Large): boolean {
-  return x.limbs.length < thresholds.fftLimbs;
+function isShort([a, b]: Term): boolean {
+  return Math.min(a.limbs.length, b.limbs.length) < thresholds.sharedFftLimbs;
 }
 
 /** Each sum of products, for factors of like lengths. Recurring factors are transformed once. */
 export function sumsOfProducts(sums: readonly (readonly Term[])[]): Large[] {
-  const long = sums.filter((terms) => !terms.some(([a, b]) => isShort(a) || isShort(b)));
+  const long = sums.filter((terms) => !terms.some(isShort));
   const results = long.length > 0 ? trySumsByFft(long) : [];
   let next = 0;
   return sums.map(
@@ -67,6 +67,6 @@ export function multiply(a: Large, b: Large): Large {
   }
   const pieceLimbs = Math.max(MIN_PIECE_LIMBS, b.limbs.length * LOPSIDED);
   if (a.limbs.length > pieceLimbs) return multiplyInPieces(a, b, pieceLimbs);
-  if (isShort(b)) return multiplySchoolbook(a, b);
+  if (b.limbs.length < thresholds.fftLimbs) return multiplySchoolbook(a, b);
   return trySumsByFft([[[a, b]]])[0] ?? multiplyNarrower(a, b);
 }
