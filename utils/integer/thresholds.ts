@@ -9,5 +9,5 @@ export const thresholds = {
   /** Limbs of both quotient and divisor from which Newton's method beats long division. */
   newtonLimbs: 400,
   /** Limbs up to which a half-gcd is left to the Lehmer kernel. */
-  lehmerLimbs: 200,
+  lehmerLimbs: 256,
 };
