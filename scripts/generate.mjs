@@ -1,4 +1,6 @@
-// Builds everything under build/ and public/ that is older than its sources.
+// Builds everything under build/ that is older than its sources.
+import { buildEngine } from './generate/engine.mjs';
 import { buildKernels } from './generate/kernels.mjs';
 
 await buildKernels();
+await buildEngine();

@@ -16,3 +16,23 @@ export type JobOutcome<T extends JobType> =
   | { state: 'needsConfirmation'; estimatedDigits: number }
   | { state: 'cancelled' }
   | { state: 'failed'; failure: Failure };
+
+/** Jobs in one lane run in order, on a worker of their own; lanes run side by side. */
+export type Lane = 'calculator' | 'digits' | 'tools';
+
+export interface JobRequest<T extends JobType = JobType> {
+  id: number;
+  lane: Lane;
+  type: T;
+  input: JobInput<T>;
+}
+
+/** From the app to the engine. */
+export type EngineRequest = { kind: 'start'; job: JobRequest } | { kind: 'cancel'; id: number };
+
+/** From the engine to the app. Every job that was started gets one `outcome`, cancelled or not. */
+export type EngineEvent = { id: number } & (
+  | { kind: 'progress'; fraction: number }
+  | { kind: 'partial'; partial: JobPartial<JobType> }
+  | { kind: 'outcome'; outcome: JobOutcome<JobType> }
+);

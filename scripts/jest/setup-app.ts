@@ -8,3 +8,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite'));
+jest.mock('@/services/engine/transport', () =>
+  jest.requireActual('@/services/engine/transport/in-process'),
+);

@@ -5,7 +5,7 @@ import type { Rational } from '@/utils/rational';
 import * as R from '@/utils/real';
 import type { Value } from '@/utils/real';
 
-import { literal, NEGATED_POWER_MOD, OPERATIONS, POWER_MOD, type Environment } from './operations';
+import { FLOOR_DIVIDE, literal, NEGATED_POWER_MOD, OPERATIONS, POWER_MOD, type Environment } from './operations';
 import { Plan, type Planned } from './plan';
 import { isOperation, type OperationNode, type SyntaxNode } from './syntax';
 
@@ -31,8 +31,18 @@ function modularPower(node: OperationNode): { power: OperationNode; negated: boo
   return isOperation(left, 'power') ? { power: left, negated } : undefined;
 }
 
+/** The dividend and the division in `floor(a/b)`. */
+function flooredQuotient(node: OperationNode): [SyntaxNode, OperationNode] | undefined {
+  const [inner] = node.operands;
+  if (node.name !== 'floor' || !isOperation(inner, 'multiply')) return undefined;
+  const [dividend, divisor, more] = inner.operands;
+  return !more && isOperation(divisor, 'reciprocal') ? [dividend, divisor] : undefined;
+}
+
 function operandsOf(node: SyntaxNode): readonly SyntaxNode[] {
   if (node.kind !== 'operation') return [];
+  const quotient = flooredQuotient(node);
+  if (quotient) return [quotient[0], ...quotient[1].operands];
   const modular = modularPower(node);
   return modular ? [...modular.power.operands, node.operands[1]] : node.operands;
 }
@@ -48,6 +58,8 @@ function planOperation(plan: Plan, node: OperationNode, operands: Planned[]): Pl
     };
     return combine(0, operands.length);
   }
+  const quotient = flooredQuotient(node);
+  if (quotient) return plan.apply(FLOOR_DIVIDE, operands, quotient[1].position);
   const modular = modularPower(node);
   if (!modular) return plan.apply(OPERATIONS[name], operands, position);
   return plan.apply(modular.negated ? NEGATED_POWER_MOD : POWER_MOD, operands, position);

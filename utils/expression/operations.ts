@@ -130,6 +130,17 @@ export const OPERATIONS: Record<OperationName, Operation> = {
 
 export const SQUARE: Operation = { run: ([x]) => R.mul(x, x), foresee: ([x]) => 2 * x.log10 };
 
+/** `floor(a/b)`, which on integers is one division and needs no lowest terms. */
+export const FLOOR_DIVIDE: Operation = {
+  run: ([a, b]) =>
+    Q.fromInteger(
+      R.isExact(a) && R.isExact(b) && Q.isInteger(a) && Q.isInteger(b)
+        ? Z.div(a.num, b.num)
+        : R.floor(R.mul(a, R.reciprocal(b))),
+    ),
+  foresee: ([a, b]) => (a.log10 - b.log10 > 1 ? a.log10 - b.log10 : NaN),
+};
+
 /** `a^k mod m`, or `-a^k mod m`, which on integers never builds the power. */
 function powerMod(signed: (x: Value) => Value): Operation {
   return {

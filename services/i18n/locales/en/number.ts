@@ -10,8 +10,8 @@ export const number = {
   exact: 'Exact',
   rounded_one: 'Rounded, {{count}} place',
   rounded_other: 'Rounded, {{count}} places',
-  base: { 2: 'Binary', 8: 'Octal', 10: 'Decimal', 16: 'Hexadecimal' },
-  shortBase: { 2: 'Bin', 8: 'Oct', 10: 'Dec', 16: 'Hex' },
+  base: { '2': 'Binary', '8': 'Octal', '10': 'Decimal', '16': 'Hexadecimal' },
+  shortBase: { '2': 'Bin', '8': 'Oct', '10': 'Dec', '16': 'Hex' },
   form: {
     fraction: 'Fraction',
     numerator: 'Numerator',

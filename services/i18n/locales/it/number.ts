@@ -12,8 +12,8 @@ export const number: typeof english = {
   exact: 'Esatto',
   rounded_one: 'Arrot. a {{count}} decimale',
   rounded_other: 'Arrot. a {{count}} decimali',
-  base: { 2: 'Binario', 8: 'Ottale', 10: 'Decimale', 16: 'Esadecimale' },
-  shortBase: { 2: 'Bin', 8: 'Ott', 10: 'Dec', 16: 'Hex' },
+  base: { '2': 'Binario', '8': 'Ottale', '10': 'Decimale', '16': 'Esadecimale' },
+  shortBase: { '2': 'Bin', '8': 'Ott', '10': 'Dec', '16': 'Hex' },
   form: {
     fraction: 'Frazione',
     numerator: 'Numeratore',

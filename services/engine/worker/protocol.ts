@@ -1,0 +1,17 @@
+import type { EngineEvent, JobRequest } from '@/types/jobs';
+
+/** Two blob URLs. Revoking `live` cancels the job; `control` is never revoked. */
+export interface CancelUrls {
+  live: string;
+  control: string;
+}
+
+export interface ToWorker {
+  job: JobRequest;
+  cancelUrls?: CancelUrls;
+}
+
+export type FromWorker =
+  | EngineEvent
+  /** Sent at start and after each job, with the fingerprints of the values in its cache. */
+  | { kind: 'idle'; holds: string[] };
