@@ -41,7 +41,7 @@ test('acceptance 3: the base panel', async ({ page }) => {
 
 test('acceptance 11: the Italian locale', async ({ page }) => {
   const labels = async (): Promise<string[]> =>
-    (await page.getByRole('main').ariaSnapshot()).match(/"[^"]*[a-z]{4}[^"]*"/gi) ?? [];
+    (await page.getByRole('main').ariaSnapshot()).match(/"[^"\n]*[a-z]{4}[^"\n]*"/gi) ?? [];
   await openApp(page, '/', { language: 'en' });
   await calculate(page, '1/4');
   const english = await labels();

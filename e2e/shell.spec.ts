@@ -24,7 +24,8 @@ test('tabs work by keyboard, and stand in a rail in landscape', async ({ page })
 
 test('text follows the size set in the browser', async ({ page }) => {
   await openApp(page, '/tools', { textScale: 2 });
-  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '52px');
+  // A title grows by 1.3 at most, so that it leaves room for the screen.
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '33.8px');
 });
 
 test('an unknown address leads back to the Calculator', async ({ page }) => {

@@ -29,7 +29,11 @@ export function EngineHost(): ReactElement {
   }, []);
 
   return (
-    <View style={styles.hidden} accessibilityElementsHidden importantForAccessibility="no-hide-descendants">
+    <View
+      style={styles.hidden}
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
+    >
       {page && (
         <WebView
           key={page.key}

@@ -16,7 +16,9 @@ export interface Browser {
 }
 
 async function serveBlank(): Promise<{ port: number; url: string; close(): void }> {
-  const server = createServer((_, response) => response.setHeader('Content-Type', 'text/html').end());
+  const server = createServer((_, response) =>
+    response.setHeader('Content-Type', 'text/html').end(),
+  );
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const { port } = server.address() as AddressInfo;
   return { port, url: `http://127.0.0.1:${port}/`, close: () => void server.close() };
@@ -25,7 +27,9 @@ async function serveBlank(): Promise<{ port: number; url: string; close(): void 
 const dispatchOn = (target: string) => (data: string) =>
   `${target}.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data })}));`;
 
-export async function launchChromium(): Promise<Browser & { collectGarbage(): Promise<void>; errors: string[] }> {
+export async function launchChromium(): Promise<
+  Browser & { collectGarbage(): Promise<void>; errors: string[] }
+> {
   const site = await serveBlank();
   const browser = await chromium.launch({
     executablePath: '/usr/bin/chromium',

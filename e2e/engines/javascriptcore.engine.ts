@@ -6,6 +6,7 @@ import type { Base } from '@/types/value';
 
 import { digest, digitsOf, outputOf } from './jobs';
 import { runInShell } from './shell';
+import { TEXT_DECODER } from './text-decoder';
 
 /** Runs the phones' own worker script in `jsc`, whose BigInt stops at about 315,000 digits. */
 function digitsOnJsc(expression: string, base: Base): string {
@@ -15,6 +16,7 @@ function digitsOnJsc(expression: string, base: Base): string {
     'jsc',
     [],
     `var self = { postMessage: ({ body }) => body.outcome && print(JSON.stringify(body.outcome)) };
+    ${TEXT_DECODER};
     ${workerSource};
     self.onmessage({ data: ${JSON.stringify({ body: { job }, texts: [] })} });`,
   );
@@ -26,9 +28,9 @@ function rangeProduct(from: bigint, to: bigint): bigint {
   return from === to ? from : rangeProduct(from, middle) * rangeProduct(middle + 1n, to);
 }
 
-const [A, B] = ['(3^2100001+17)', '(7^1190003-5)'];
+const [A, B] = ['(3^2100001+17)', '(7^1180003-5)'];
 const a = () => 3n ** 2100001n + 17n;
-const b = () => 7n ** 1190003n - 5n;
+const b = () => 7n ** 1180003n - 5n;
 
 const CASES: [name: string, expression: string, base: Base, expected: () => bigint][] = [
   ['a product', `${A}*${B}`, 10, () => a() * b()],

@@ -18,7 +18,9 @@ function total(field: number): number {
   }
   return family.slice(1).reduce((sum, pid) => {
     try {
-      return sum + Number(readFileSync(`/proc/${pid}/stat`, 'utf8').split(') ')[1].split(' ')[field]);
+      return (
+        sum + Number(readFileSync(`/proc/${pid}/stat`, 'utf8').split(') ')[1].split(' ')[field])
+      );
     } catch {
       return sum; // It has ended since `ps` listed it.
     }

@@ -8,5 +8,8 @@ export function runInShell<T>(shell: string, flags: string[], script: string): T
   const file = test.info().outputPath('script.js');
   writeFileSync(file, script);
   const printed = execFileSync(shell, [...flags, file], { encoding: 'utf8', maxBuffer: 1e9 });
-  return printed.trim().split('\n').map((line) => JSON.parse(line));
+  return printed
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 }

@@ -11,3 +11,7 @@ jest.mock('expo-sqlite', () => jest.requireActual('./expo-sqlite'));
 jest.mock('@/services/engine/transport', () =>
   jest.requireActual('@/services/engine/transport/in-process'),
 );
+jest.mock('expo-crypto', () => {
+  const { randomFillSync, randomUUID } = jest.requireActual('node:crypto');
+  return { getRandomValues: randomFillSync, randomUUID };
+});

@@ -1,11 +1,4 @@
-import type {
-  EngineEvent,
-  JobInput,
-  JobOutcome,
-  JobPartial,
-  JobType,
-  Lane,
-} from '@/types/jobs';
+import type { EngineEvent, JobInput, JobOutcome, JobPartial, JobType, Lane } from '@/types/jobs';
 
 import type { Transport } from './transport/types';
 

@@ -5,7 +5,14 @@ import type { Rational } from '@/utils/rational';
 import * as R from '@/utils/real';
 import type { Value } from '@/utils/real';
 
-import { FLOOR_DIVIDE, literal, NEGATED_POWER_MOD, OPERATIONS, POWER_MOD, type Environment } from './operations';
+import {
+  FLOOR_DIVIDE,
+  literal,
+  NEGATED_POWER_MOD,
+  OPERATIONS,
+  POWER_MOD,
+  type Environment,
+} from './operations';
 import { Plan, type Planned } from './plan';
 import { isOperation, type OperationNode, type SyntaxNode } from './syntax';
 

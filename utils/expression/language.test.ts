@@ -50,7 +50,12 @@ test.each([
   ['en', 'deg', 'tan(90)', 'error'],
   ['en', 'rad', 'tan(π/2)', 'error'],
   ['en', 'deg', '2^0.333333333', '~1.25992104960376959031325437334655831497370837199101'],
-  ['en', 'deg', '(sqrt(10^100+1)-10^50)*10^50', '~0.50000000000000000000000000000000000000000000000000'],
+  [
+    'en',
+    'deg',
+    '(sqrt(10^100+1)-10^50)*10^50',
+    '~0.50000000000000000000000000000000000000000000000000',
+  ],
   ['en', 'deg', '2^2^2^2^2^2^2', 'error'],
   ['en', 'deg', '1/0', 'error'],
   ['en', 'deg', '(-1)!', 'error'],
@@ -89,7 +94,9 @@ test('any text gives a value or a known error', () => {
         if ((left -= units) < 0) throw new NeedsConfirmation(0);
       };
       try {
-        const result = withMeter({ spend, progress() {} }, () => calculate(text, locale, 'deg', 1e4));
+        const result = withMeter({ spend, progress() {} }, () =>
+          calculate(text, locale, 'deg', 1e4),
+        );
         expect(result).toMatch(/^(error|-?\d+(\/\d+)?|~-?\d+\.\d+)$/);
       } catch (error) {
         if (!(error instanceof NeedsConfirmation)) throw error;

@@ -13,11 +13,15 @@ export interface JobSetting<T extends JobType> extends Omit<JobContext<T>, 'inte
   meter: Meter;
 }
 
+/** Every engine reports a refused allocation as a RangeError. */
+function isOutOfMemory(error: unknown): boolean {
+  return (error as Error | undefined)?.name === 'RangeError';
+}
+
 /** What to tell the user about something that arithmetic threw. */
 export function failureOf(error: unknown): Failure {
   if (error instanceof CalcError) return error.failure;
-  // Every engine reports a refused allocation as a RangeError.
-  return { code: error instanceof RangeError ? 'tooLarge' : 'internal' };
+  return { code: isOutOfMemory(error) ? 'tooLarge' : 'internal' };
 }
 
 /** Runs a job's handler to its outcome, on whichever thread calls it. Never throws. */
@@ -35,7 +39,7 @@ export function runJob<T extends JobType>(
     if (error instanceof NeedsConfirmation) {
       return { state: 'needsConfirmation', estimatedDigits: error.estimatedDigits };
     }
-    if (error instanceof RangeError) setting.cache.clear();
+    if (isOutOfMemory(error)) setting.cache.clear();
     return { state: 'failed', failure: failureOf(error) };
   }
 }

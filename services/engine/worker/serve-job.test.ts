@@ -13,7 +13,10 @@ function serve(handler, isCancelled = () => false) {
     { id: 1, type: 'trial' },
     { cache: new ValueCache(), post: (event) => events.push(event), isCancelled },
   );
-  return events.map((event) => event.partial ?? event.fraction ?? event.outcome.failure?.code ?? event.outcome.state);
+  return events.map(
+    (event) =>
+      event.partial ?? event.fraction ?? event.outcome.failure?.code ?? event.outcome.state,
+  );
 }
 
 /** Works for `ms` milliseconds, with a partial and a progress report in each. */
