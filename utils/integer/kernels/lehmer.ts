@@ -5,7 +5,7 @@ import { add, dot, mul, sub, swap } from './simd';
 
 /** Limb `index` of the pair's first (`lane` 0) or second (`lane` 8) number; 0 below the lowest. */
 function limb(pair: usize, index: i32, lane: usize): i64 {
-  return index < 0 ? 0 : i64(load<f64>(pair + <usize>index * 16 + lane));
+  return index < 0 ? 0 : i64(load<f64>(pair + (index as usize) * 16 + lane));
 }
 
 function top3(pair: usize, count: i32, lane: usize, radix: i64): i64 {
