@@ -39,7 +39,7 @@ test('acceptance 3: the base panel', async ({ page }) => {
   await expect(page.getByTestId('base-oct')).toHaveText('377');
 });
 
-test.fixme('acceptance 11: the Italian locale', async ({ page }) => {
+test('acceptance 11: the Italian locale', async ({ page }) => {
   const labels = async (): Promise<string[]> =>
     (await page.getByRole('main').ariaSnapshot()).match(/"[^"\n]*[a-z]{4}[^"\n]*"/gi) ?? [];
   await openApp(page, '/', { language: 'en' });

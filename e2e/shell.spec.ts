@@ -22,7 +22,7 @@ test('tabs work by keyboard, and stand in a rail in landscape', async ({ page })
   await expect.poll(async () => (await page.getByRole('tablist').boundingBox())?.height).toBe(390);
 });
 
-test.fixme('text follows the size set in the browser', async ({ page }) => {
+test('text follows the size set in the browser', async ({ page }) => {
   await openApp(page, '/tools', { textScale: 2 });
   // A title grows by 1.3 at most, so that it leaves room for the screen.
   await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('font-size', '33.8px');
