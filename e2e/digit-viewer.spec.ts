@@ -58,7 +58,7 @@ test('every base shows the right digits wherever it jumps', async ({ page }) => 
   }
 });
 
-test.fixme('33 million bits scroll row by row, and from end to end', async ({ page }) => {
+test('33 million bits scroll row by row, and from end to end', async ({ page }) => {
   const all = (7n ** 11_800_000n).toString(2);
   await expand(page, '7^11800000');
   await page.getByTestId('viewer-2').click();
@@ -72,9 +72,9 @@ test.fixme('33 million bits scroll row by row, and from end to end', async ({ pa
   await expectShown(page, all, before.start + before.digits.length);
   expect(await page.getByTestId('viewer-row').count()).toBeLessThan(60);
 
-  await view.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+  await view.evaluate((element) => (element.scrollTop = element.scrollHeight));
   await expectShown(page, all, all.length - 1);
-  await view.evaluate((element) => element.scrollTo(0, 0));
+  await view.evaluate((element) => (element.scrollTop = 0));
   await expectShown(page, all, 0);
 });
 
