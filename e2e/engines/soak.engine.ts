@@ -28,7 +28,6 @@ function powMod(base: bigint, exponent: number): bigint {
 }
 
 test('1,000 jobs with Cancels and crashes give no wrong result and no memory growth', async () => {
-  test.fixme(true, 'A job that meets a crash can fail as `internal` in place of `tooLarge`.');
   const browser = await launchChromium();
   const phone = startPhone(browser);
   const steps = fc.sample(step, { seed: 20270106, numRuns: 1000 });

@@ -48,7 +48,7 @@ export function createPool(): Pool {
           if (!started) {
             endQueued((job) => job.lane === lane, {
               state: 'failed',
-              failure: { code: 'internal' },
+              failure: { code: 'tooLarge' },
             });
           }
           dispatch();
