@@ -13,10 +13,10 @@ function sqrtNewton(x: bigint): bigint {
   const near = Number(x);
   if (near < 2 ** 52) return BigInt(Math.floor(Math.sqrt(near)));
   let root = BigInt(Math.floor(Math.sqrt(near)));
-  for (let bits = 50, wanted = Math.log2(near) / 2 + 2; ; bits *= 2) {
-    root = (root + x / root) >> 1n;
-    if (2 * bits > wanted) return root * root > x ? root - 1n : root;
-  }
+  // After one step the root is never too small, so this ends on the right one from any estimate.
+  do root = (root + x / root) >> 1n;
+  while (root * root > x);
+  return root;
 }
 
 /**
