@@ -4,6 +4,8 @@ export type EngineErrorCode =
   | 'tooLarge'
   /** The value needs the kernels and this runtime has no WebAssembly. */
   | 'needsWebAssembly'
+  /** `ans` rests on too many earlier results, and cannot be written out in their place. */
+  | 'answerChainTooLong'
   /** A fault in the app, not in the input. */
   | 'internal';
 

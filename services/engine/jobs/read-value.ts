@@ -1,7 +1,15 @@
 import type { TypedExpression } from '@/types/calculator-jobs';
 import type { Recipe } from '@/types/value';
-import { NeedsConfirmation } from '@/utils/errors';
-import { evaluate, isExact, parse, rawText, type SyntaxNode, type Value } from '@/utils/expression';
+import { CalcError, NeedsConfirmation } from '@/utils/errors';
+import {
+  evaluate,
+  isExact,
+  MAX_INPUT_LENGTH,
+  parse,
+  rawText,
+  type SyntaxNode,
+  type Value,
+} from '@/utils/expression';
 import type { Random } from '@/utils/number-theory/random';
 
 import { chainOf } from '../recipes';
@@ -9,6 +17,8 @@ import { digitsIn, type ValueCache } from './value-cache';
 
 /** An exact `ans` up to this long is kept as its digits, so that chains of recipes stay short. */
 const LITERAL_ANS_DIGITS = 2000;
+/** A recipe is nested JSON on its way to the engine, and engines limit how deep that may be. */
+const MAX_CHAIN = 250;
 
 export interface Reader {
   cache: ValueCache;
@@ -46,9 +56,14 @@ export function readRecipe(reader: Reader, recipe: Recipe): Value {
 }
 
 function shortened(recipe: Recipe, value: Value): Recipe {
-  return recipe.ans && isExact(value) && digitsIn(value) <= LITERAL_ANS_DIGITS
-    ? { expression: rawText(value, 10, 0), angle: recipe.angle }
-    : recipe;
+  const isFull = chainOf(recipe).length >= MAX_CHAIN;
+  // Both halves of a fraction, its sign and its slash must fit one expression.
+  const longest = isFull ? MAX_INPUT_LENGTH / 2 - 2 : LITERAL_ANS_DIGITS;
+  if (recipe.ans && isExact(value) && digitsIn(value) <= longest) {
+    return { expression: rawText(value, 10, 0), angle: recipe.angle };
+  }
+  if (isFull) throw new CalcError('answerChainTooLong');
+  return recipe;
 }
 
 export function readTyped(

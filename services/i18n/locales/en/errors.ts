@@ -23,6 +23,7 @@ export const errors = {
   malformedNumber: 'The number has a misplaced mark or digit at position {{position}}',
   inputTooLong: 'The expression is longer than 12,000,000 characters',
   nestedTooDeep: 'The expression is nested more than 1,000 levels deep',
+  answerChainTooLong: '“ans” rests on too many earlier results. Type its value to go on.',
   noAnswer: 'There is no previous result for “ans” yet',
   notInteger: 'A whole number is needed here',
   notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',

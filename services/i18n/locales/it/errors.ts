@@ -23,6 +23,8 @@ export const errors: typeof english = {
   malformedNumber: 'Il numero ha un segno o una cifra fuori posto in posizione {{position}}',
   inputTooLong: 'L’espressione supera i 12.000.000 di caratteri',
   nestedTooDeep: 'L’espressione ha più di 1.000 livelli di annidamento',
+  answerChainTooLong:
+    '«ans» dipende da troppi risultati precedenti. Digita il suo valore per continuare.',
   noAnswer: 'Non c’è ancora un risultato precedente per «ans»',
   notInteger: 'Qui serve un numero intero',
   notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
