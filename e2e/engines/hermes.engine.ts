@@ -39,7 +39,7 @@ function inlineOnHermes(expressions: string[]): (JobOutcome<'digits'> | null)[] 
 }
 
 test('Hermes computes small expressions inline', () => {
-  test.fixme(true, 'Hermes 0.12 ends with a segmentation fault on these cases; cause unknown.');
+  test.fixme(true, 'On Hermes 0.12, Number(bigint) is wrong or crashes from 2^63 up.');
   const cases: [string, bigint][] = [
     ['2^3000-1', 2n ** 3000n - 1n],
     ['isqrt(10^600+1)', 10n ** 300n],

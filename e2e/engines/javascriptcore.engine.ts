@@ -28,9 +28,9 @@ function rangeProduct(from: bigint, to: bigint): bigint {
   return from === to ? from : rangeProduct(from, middle) * rangeProduct(middle + 1n, to);
 }
 
-const [A, B] = ['(3^2100001+17)', '(7^1180003-5)'];
-const a = () => 3n ** 2100001n + 17n;
-const b = () => 7n ** 1180003n - 5n;
+const [A, B] = ['(3^2200001+17)', '(7^1190003-5)'];
+const a = () => 3n ** 2200001n + 17n;
+const b = () => 7n ** 1190003n - 5n;
 
 const CASES: [name: string, expression: string, base: Base, expected: () => bigint][] = [
   ['a product', `${A}*${B}`, 10, () => a() * b()],

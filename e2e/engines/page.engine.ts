@@ -73,14 +73,18 @@ for (const [name, launch] of Object.entries({ Chromium: launchChromium, WebKit: 
       ['never fails', ''],
     ]) {
       test(`replaces the worker on Cancel where polling ${fault}`, async () => {
-        phone = startPhone(browser, `self.importScripts = () => { ${body} };`);
+        phone = startPhone(
+          browser,
+          `self.XMLHttpRequest = class { status = 200; open() {} send() { ${body} } };`,
+        );
         await cancelLongJob();
         expect(await phone.workersStarted()).toBe(2);
       });
     }
 
     test('finishes a job whose poll fails by accident', async () => {
-      const failsOnce = 'let polls = 0; self.importScripts = () => { if (!polls++) throw 0 };';
+      const failsOnce = `let polls = 0;
+        self.XMLHttpRequest = class { open() {} send() { this.status = polls++ ? 200 : 0; } };`;
       phone = startPhone(browser, failsOnce);
       expect(await calculate('isprime(2^4423-1)+(3^9000000+1) mod 3')).toBe('2');
     });
@@ -96,7 +100,6 @@ for (const [name, launch] of Object.entries({ Chromium: launchChromium, WebKit: 
     });
 
     test('fails the job of a dead worker or page, and loses nothing else', async () => {
-      test.fixme(name === 'WebKit', 'WebKitWebDriver reports an unknown error during this test.');
       phone = startPhone(browser);
       const ans = await recipeOf('2^100000');
       for (const kill of [() => phone.killWorker(0), phone.killPage]) {

@@ -65,7 +65,9 @@ export function startPhone(browser: Browser, workerPrelude = '') {
     killPage: () => link.page()?.died(),
     /** Ends the nth live worker as a crash would. */
     killWorker: (nth: number) =>
-      scripts.push(`[...workers][${nth} % workers.size]?.dispatchEvent(new ErrorEvent('error'));`),
+      scripts.push(
+        `[...workers][${nth} % workers.size]?.dispatchEvent(new ErrorEvent('error', { cancelable: true }));`,
+      ),
     async stop() {
       running = false;
       await carrying;

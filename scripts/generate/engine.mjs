@@ -10,11 +10,12 @@ const SOURCES = [
   'utils',
 ];
 
-/** The page may run its own script, workers and WebAssembly, and reach nothing else. */
+/** The page may run its own script, workers and WebAssembly, and read nothing but its own blobs. */
 const CONTENT_POLICY = [
   "default-src 'none'",
   "script-src 'unsafe-inline' 'wasm-unsafe-eval' blob:",
   'worker-src blob:',
+  'connect-src blob:',
 ].join('; ');
 
 const IN_BROWSER = { minify: true, target: ['chrome97', 'safari16'] };

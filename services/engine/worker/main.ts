@@ -10,7 +10,6 @@ import type { CancelUrls, FromWorker, ToWorker } from './protocol';
 declare const self: {
   onmessage(event: MessageEvent<Packed<ToWorker>>): void;
   postMessage(message: Packed<FromWorker>): void;
-  importScripts(url: string): void;
 };
 
 const cache = new ValueCache();
@@ -20,8 +19,10 @@ const post = (message: FromWorker): void => self.postMessage(pack(message));
 
 function loads(url: string): boolean {
   try {
-    self.importScripts(url);
-    return true;
+    const request = new XMLHttpRequest();
+    request.open('GET', url, false);
+    request.send();
+    return request.status === 200;
   } catch {
     return false;
   }
