@@ -11,14 +11,26 @@ import { installKernels, workingInBase } from '@/utils/integer';
 
 const PLACES = 50;
 const text = { type: 'string' } as const;
-const { values } = parseArgs({ options: { locale: text, angle: text, base: text } });
+
+function refuse(message: string): never {
+  console.error(message);
+  process.exit(2);
+}
+
+function readOptions(): Partial<Record<'locale' | 'angle' | 'base', string>> {
+  try {
+    return parseArgs({ options: { locale: text, angle: text, base: text } }).values;
+  } catch (error) {
+    return refuse(`${(error as Error).message}\nThe options are --locale, --angle and --base.`);
+  }
+}
+
+const values = readOptions();
 
 /** The first choice is the default. */
 function option<T extends string>(name: keyof typeof values, ...choices: T[]): T {
   const chosen = choices.find((choice) => choice === (values[name] ?? choices[0]));
-  if (chosen) return chosen;
-  console.error(`--${name} takes ${choices.join(', ')}`);
-  process.exit(2);
+  return chosen ?? refuse(`--${name} takes ${choices.join(', ')}`);
 }
 
 const locale = option('locale', 'en', 'it');
