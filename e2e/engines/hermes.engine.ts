@@ -39,7 +39,6 @@ function inlineOnHermes(expressions: string[]): (JobOutcome<'digits'> | null)[] 
 }
 
 test('Hermes computes small expressions inline', () => {
-  test.fixme(true, 'On Hermes 0.12, Number(bigint) is wrong or crashes from 2^63 up.');
   const cases: [string, bigint][] = [
     ['2^3000-1', 2n ** 3000n - 1n],
     ['isqrt(10^600+1)', 10n ** 300n],
@@ -48,6 +47,23 @@ test('Hermes computes small expressions inline', () => {
     ['100!/98!+0xFF', 10_155n],
     ['1000*sqrt(2)', 1414n],
   ];
+  const outcomes = inlineOnHermes(cases.map(([expression]) => expression));
+  expect(outcomes.map((outcome) => outcome && outputOf(outcome))).toEqual(
+    cases.map(([, value]) => String(value)),
+  );
+});
+
+test('Hermes agrees with V8 on roots, powers and quotients of every inline size', () => {
+  const cases = Array.from({ length: 300 }, (_, i) => BigInt(i * 3 + 1)).flatMap((k) => {
+    const x = 3n ** k + k;
+    const text = `(3^${k}+${k})`;
+    return [
+      [`isqrt(${text}^2)`, x],
+      [`isqrt(${text}^2-1)`, x - 1n],
+      [`cbrt(${text}^3)`, x],
+      [`floor(${text}^3/(2^${k}+1))`, x ** 3n / (2n ** k + 1n)],
+    ] as [string, bigint][];
+  });
   const outcomes = inlineOnHermes(cases.map(([expression]) => expression));
   expect(outcomes.map((outcome) => outcome && outputOf(outcome))).toEqual(
     cases.map(([, value]) => String(value)),

@@ -153,6 +153,7 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
     check([any], (x) => {
       fc.pre(x !== 0n);
       const digits = abs(x).toString();
+      expect(Z.toNumber(from(x))).toBe(Number(x));
       expect(Z.trailingZeroBits(from(x))).toBe((x & -x).toString(2).length - 1);
       expect(Z.log10(from(x))).toBeCloseTo(
         Math.log10(+`0.${digits.slice(0, 20)}`) + digits.length,

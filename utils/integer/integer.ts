@@ -17,6 +17,8 @@ export type Integer = bigint | Large;
 export const MAX_DIGITS = 100_000_000;
 
 const MIN_LARGE_LIMBS = 127;
+const EXACT_IN_DOUBLE = 1n << 53n;
+const PAST_DOUBLES = 1n << 1024n;
 
 /** Without kernels: the product of two still fits Hermes' cap of 65,536 bits. */
 let bigintBits = 32_000;
@@ -91,8 +93,12 @@ export function fromNumber(n: number): Integer {
 
 /** The nearest double, or ±Infinity. */
 export function toNumber(x: Integer): number {
-  if (typeof x === 'bigint') return Number(x);
-  return x.negative ? -Infinity : Infinity;
+  if (typeof x !== 'bigint') return x.negative ? -Infinity : Infinity;
+  const size = x < 0n ? -x : x;
+  if (size < EXACT_IN_DOUBLE) return Number(x);
+  // On Hermes 0.12, Number(bigint) is wrong or crashes from 2^63 up. Hexadecimal text is sound.
+  const magnitude = size < PAST_DOUBLES ? Number(`0x${size.toString(16)}`) : Infinity;
+  return x < 0n ? -magnitude : magnitude;
 }
 
 /** log10 of the magnitude, to about 14 digits; −Infinity for 0. Constant time on large values. */
@@ -100,7 +106,7 @@ export function log10(x: Integer): number {
   if (typeof x !== 'bigint') {
     return Math.log10(leadingValue(x, 5)) + (x.limbs.length - 5) * Math.log10(x.radix);
   }
-  const near = Math.abs(Number(x));
+  const near = Math.abs(toNumber(x));
   if (near < Infinity) return Math.log10(near);
   // Too long for a double: take away 960 bits at a time, or 15 times that.
   const shift = x >> 15_360n === (x < 0n ? -1n : 0n) ? 960 : 14_400;

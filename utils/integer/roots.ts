@@ -2,7 +2,7 @@ import { CalcError } from '@/utils/errors';
 import { spend } from '@/utils/meter';
 
 import { add, compare, div, divMod, mul, pow, sign, sub } from './arithmetic';
-import { log10, type Integer } from './integer';
+import { log10, toNumber, type Integer } from './integer';
 import { cheapBase, shift } from './shift';
 
 /** Up to 10^this, Newton's steps on whole bigints beat splitting them. */
@@ -10,7 +10,7 @@ const NEWTON_LOG = 300;
 
 /** Newton's method from a double's root. Each step doubles the bits that are right. */
 function sqrtNewton(x: bigint): bigint {
-  const near = Number(x);
+  const near = toNumber(x);
   if (near < 2 ** 52) return BigInt(Math.floor(Math.sqrt(near)));
   let root = BigInt(Math.floor(Math.sqrt(near)));
   // After one step the root is never too small, so this ends on the right one from any estimate.
