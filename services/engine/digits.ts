@@ -58,14 +58,3 @@ export async function* digitChunks(
     if (chunk.length < CHUNK_DIGITS) return;
   }
 }
-
-export async function readAllDigits(
-  recipe: Recipe,
-  part: ValuePart,
-  places: number,
-  signal?: AbortSignal,
-): Promise<string> {
-  let digits = '';
-  for await (const chunk of digitChunks(recipe, part, places, signal)) digits += chunk;
-  return digits;
-}

@@ -1,4 +1,4 @@
 export type { JobOptions, RunningJob } from './client';
-export { digitChunks, readAllDigits, readDigits } from './digits';
+export { digitChunks, readDigits } from './digits';
 export { runInline } from './inline';
 export { startJob } from './start-job';

@@ -1,7 +1,5 @@
 import { CalcError } from '@/utils/errors';
-import type { Integer } from '@/utils/integer';
 import { spend } from '@/utils/meter';
-import type { Rational } from '@/utils/rational';
 import * as R from '@/utils/real';
 import type { Value } from '@/utils/real';
 
@@ -87,11 +85,3 @@ export function evaluate(tree: SyntaxNode, context: EvaluationContext): Value {
   };
   return plan.evaluate(() => R.foldTree(tree, operandsOf, planNode));
 }
-
-/** As `evaluate`, and throws `notInteger`. */
-export const evaluateInteger = (tree: SyntaxNode, context: EvaluationContext): Integer =>
-  R.requireInteger(evaluate(tree, context));
-
-/** As `evaluate`, and throws `notExact`. */
-export const evaluateRational = (tree: SyntaxNode, context: EvaluationContext): Rational =>
-  R.requireExact(evaluate(tree, context));

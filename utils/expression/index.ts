@@ -2,7 +2,7 @@
 export { isExact, requireExact, requireInteger, type Value } from '@/utils/real';
 
 export { digitWindow, rawText, summarize } from './digits';
-export { evaluate, evaluateInteger, evaluateRational, type EvaluationContext } from './evaluator';
+export { evaluate, type EvaluationContext } from './evaluator';
 export { parse } from './parser';
 export { FUNCTIONS, MAX_INPUT_LENGTH } from './syntax';
 export type { FunctionName, OperationName, ParsedExpression, SyntaxNode } from './syntax';
