@@ -3,6 +3,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { number } from './number';
 import { rsa } from './rsa';
+import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
 
@@ -12,6 +13,7 @@ export const en = {
   errors,
   number,
   rsa,
+  settings,
   steps,
   tools,
 };

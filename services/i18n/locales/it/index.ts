@@ -5,6 +5,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { number } from './number';
 import { rsa } from './rsa';
+import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
 
@@ -14,6 +15,7 @@ export const it: Translation<typeof en> = {
   errors,
   number,
   rsa,
+  settings,
   steps,
   tools,
 };
