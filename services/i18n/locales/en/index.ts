@@ -1,6 +1,7 @@
 import { calculator } from './calculator';
 import { common } from './common';
 import { errors } from './errors';
+import { history } from './history';
 import { number } from './number';
 import { rsa } from './rsa';
 import { settings } from './settings';
@@ -11,6 +12,7 @@ export const en = {
   calculator,
   common,
   errors,
+  history,
   number,
   rsa,
   settings,

@@ -3,6 +3,7 @@ import type { Translation } from '../../translation';
 import { calculator } from './calculator';
 import { common } from './common';
 import { errors } from './errors';
+import { history } from './history';
 import { number } from './number';
 import { rsa } from './rsa';
 import { settings } from './settings';
@@ -13,6 +14,7 @@ export const it: Translation<typeof en> = {
   calculator,
   common,
   errors,
+  history,
   number,
   rsa,
   settings,

@@ -1,0 +1,35 @@
+export const history = {
+  search: 'Search history',
+  starred: 'Starred',
+  tagFilter: 'Tag: {{name}}',
+  edit: 'Edit tags and stars',
+  done: 'Done',
+  open: 'Opens this calculation',
+  star: 'Star {{expression}}',
+  delete: 'Delete',
+  deleteNamed: 'Delete {{expression}}',
+  deleted: 'Entry deleted',
+  truncated: 'Stored in part',
+  empty: {
+    title: 'No calculations yet',
+    message: 'Each result is saved here when you press “=”.',
+    action: 'Open the Calculator',
+  },
+  noMatch: { title: 'No matches', action: 'Clear filters' },
+  unavailable:
+    'History could not be opened. If the app is open in another tab, close that one and reload this one.',
+  notChanged: 'The change could not be saved. Storage may be full. Your entries are as they were.',
+  tag: {
+    add: 'Add tag',
+    addTo: 'Add tag to {{expression}}',
+    name: 'Tag name',
+    remove: 'Remove tag {{name}}',
+    length: 'A tag has 1 to 24 characters.',
+    separator: 'A tag cannot contain “;”.',
+  },
+  export: {
+    title: 'Export history',
+    message: 'The file holds every entry, whatever the filters. CSV opens in a spreadsheet.',
+    failed: 'The file could not be exported. Check that storage is not full, then try again.',
+  },
+};

@@ -1,0 +1,40 @@
+import type { Translation } from '../../translation';
+import type { history as english } from '../en/history';
+
+export const history: Translation<typeof english> = {
+  search: 'Cerca nella cronologia',
+  starred: 'Preferiti',
+  tagFilter: 'Etichetta: {{name}}',
+  edit: 'Modifica etichette e preferiti',
+  done: 'Fine',
+  open: 'Apre questo calcolo',
+  star: 'Preferito: {{expression}}',
+  delete: 'Elimina',
+  deleteNamed: 'Elimina {{expression}}',
+  deleted: 'Voce eliminata',
+  truncated: 'Salvato in parte',
+  empty: {
+    title: 'Ancora nessun calcolo',
+    message: 'Ogni risultato viene salvato qui quando premi “=”.',
+    action: 'Apri la Calcolatrice',
+  },
+  noMatch: { title: 'Nessun risultato', action: 'Rimuovi i filtri' },
+  unavailable:
+    'Impossibile aprire la cronologia. Se l’app è aperta in un’altra scheda, chiudila e ricarica questa.',
+  notChanged:
+    'Impossibile salvare la modifica. Lo spazio potrebbe essere esaurito. Le voci sono rimaste com’erano.',
+  tag: {
+    add: 'Aggiungi etichetta',
+    addTo: 'Aggiungi etichetta a {{expression}}',
+    name: 'Nome dell’etichetta',
+    remove: 'Rimuovi l’etichetta {{name}}',
+    length: 'Un’etichetta ha da 1 a 24 caratteri.',
+    separator: 'Un’etichetta non può contenere “;”.',
+  },
+  export: {
+    title: 'Esporta la cronologia',
+    message:
+      'Il file contiene tutte le voci, a prescindere dai filtri. Il CSV si apre in un foglio di calcolo.',
+    failed: 'Impossibile esportare il file. Controlla lo spazio disponibile e riprova.',
+  },
+};
