@@ -124,7 +124,7 @@ test('the search is shown live, and Cancel leaves no key', async ({ page }) => {
   });
   await expect(async () => {
     await press(page, 'rsa-generate');
-    await expect(page.getByTestId('rsa-cancelled')).toBeVisible({ timeout: 1000 });
+    await expect(page.getByTestId('cancelled')).toBeVisible({ timeout: 1000 });
   }).toPass();
   await expect(page.getByTestId('rsa-step-1')).toHaveCount(0);
 });
@@ -133,7 +133,7 @@ test('a long check can be cancelled', async ({ page }) => {
   await openApp(page, '/tools/rsa');
   await buildOwn(page, 'nextprime(10^6000)', '53', '17');
   await press(page, 'cancel');
-  await expect(page.getByTestId('rsa-cancelled')).toBeVisible();
+  await expect(page.getByTestId('cancelled')).toBeVisible();
 });
 
 test('text goes there and back, and a number too large is explained', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useJob } from '@/components/engine/useJob';
+import { JobState, useJob } from '@/components/engine';
 import { Steps, StepValue, Working, type Equation } from '@/components/steps';
 import { Button, Notice, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
@@ -9,7 +9,6 @@ import type { KeyReport } from '@/types/rsa';
 import { formatDuration } from '@/utils/format';
 
 import { keyEquations } from './equations';
-import { JobState } from './JobState';
 
 /** A year at a billion steps a second is about 10^16.5 steps. */
 const YEAR_OF_STEPS_LOG10 = 16.5;

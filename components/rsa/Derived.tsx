@@ -1,9 +1,7 @@
 import { useCallback, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 
-import { useJob } from '@/components/engine/useJob';
+import { JobState, useJob } from '@/components/engine';
 import type { JobInput, JobOutput, JobType } from '@/types/jobs';
-
-import { JobState } from './JobState';
 
 interface DerivedProps<T extends JobType> {
   type: T;

@@ -1,14 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Steps, type Step } from '@/components/steps';
-import { Button, Notice, notify } from '@/components/ui';
+import { Button, Notice, notify, NumberTable } from '@/components/ui';
 import { copyText } from '@/services/device/clipboard';
 import { useTranslation } from '@/services/i18n';
 import type { Exchange, KeyNumbers } from '@/types/rsa';
 import { shorten } from '@/utils/format/shorten';
 
 import { powerEquation, type Power } from './equations';
-import { NumberTable } from './NumberTable';
 import { PowerResult } from './PowerResult';
 import { RowPicker } from './RowPicker';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
+import { JobState } from '@/components/engine';
 import { Button, Chip, Column, Row, Rule, Segmented, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
 import { EXAMPLES } from './examples';
-import { JobState } from './JobState';
 import { OwnKeyForm, type OwnFields } from './OwnKeyForm';
 import { SearchChart } from './SearchChart';
 import type { KeyMaker } from './useRsaKey';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { JobStatus } from '@/components/engine/useJob';
+import type { JobStatus } from '@/components/engine';
 import { NumberField } from '@/components/number';
 import { TextField } from '@/components/ui';
 import { useFailureText, useTranslation } from '@/services/i18n';

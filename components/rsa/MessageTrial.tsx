@@ -1,16 +1,14 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useJob } from '@/components/engine/useJob';
+import { JobState, typed, useJob } from '@/components/engine';
 import { Button } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { JobOutcome } from '@/types/jobs';
 import type { KeyNumbers, MessageForm } from '@/types/rsa';
 
 import { ExchangeSteps, imageText } from './ExchangeSteps';
-import { JobState } from './JobState';
 import { MessageField } from './MessageField';
-import { typed } from './typed';
 import { Verify } from './Verify';
 
 export type Drafts = Record<'message' | 'cipher', string>;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Job } from '@/components/engine/useJob';
+import type { Job } from '@/components/engine';
 import { NumberField } from '@/components/number';
 import { Button, Chip, Column, Row, Text } from '@/components/ui';
 import { useFailureText, useTranslation } from '@/services/i18n';

@@ -1,13 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { Working } from '@/components/steps';
-import { Disclosure } from '@/components/ui';
+import { Disclosure, NumberTable } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { KeyReport, PrimeName, SearchRecord } from '@/types/rsa';
 import { DEFAULT_ROUNDS } from '@/utils/number-theory';
 
 import { candidateRows } from './candidates';
-import { NumberTable } from './NumberTable';
 import { SearchChart } from './SearchChart';
 
 function Candidates({ search, testID }: { search: SearchRecord; testID: string }): ReactElement {

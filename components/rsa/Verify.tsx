@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { useJob } from '@/components/engine/useJob';
+import { JobState, typed, useJob } from '@/components/engine';
 import { Working } from '@/components/steps';
 import { Button, Notice, Row, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
@@ -9,9 +9,7 @@ import * as Z from '@/utils/integer';
 
 import { verifyEquations } from './equations';
 import { imageText } from './ExchangeSteps';
-import { JobState } from './JobState';
 import { MessageField } from './MessageField';
-import { typed } from './typed';
 
 type Received = Record<'message' | 'signature', string>;
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { Working, type Equation } from '@/components/steps';
+import { NumberTable, type Heading } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { Digits, TableSource } from '@/types/rsa';
 
 import { Derived } from './Derived';
-import { NumberTable, type Heading } from './NumberTable';
 import { RowPicker } from './RowPicker';
 
 interface WorkedTableProps {

@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { useJob, type Job } from '@/components/engine/useJob';
+import { typed, useJob, type Job } from '@/components/engine';
 import type { Digits, KeyField, KeyReport } from '@/types/rsa';
-
-import { typed } from './typed';
 
 export interface MadeKey {
   report: KeyReport;

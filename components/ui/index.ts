@@ -9,6 +9,7 @@ export { JobStatus } from './JobStatus';
 export { Column, Frame, Row, Rule } from './layout';
 export { Notice, type Action } from './Notice';
 export { NotificationHost, notify } from './notify';
+export { NumberTable, type Heading } from './NumberTable';
 export { Overlay } from './Overlay';
 export { CoveredEdge, Page } from './Page';
 export { Screen } from './Screen';

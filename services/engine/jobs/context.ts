@@ -1,16 +1,29 @@
 import type { TypedExpression } from '@/types/calculator-jobs';
 import type { JobInput, JobOutput, JobPartial, JobType } from '@/types/jobs';
+import type { Recipe, ShownValue } from '@/types/value';
 import { CalcError } from '@/utils/errors';
-import { requireInteger } from '@/utils/expression';
+import { requireExact, requireInteger, summarize, type Value } from '@/utils/expression';
 import type { Integer } from '@/utils/integer';
+import * as Q from '@/utils/rational';
 
 import { readTyped, type Reader } from './read-value';
 
-export interface JobContext<T extends JobType> extends Reader {
+/** What the thread that runs a job gives it. */
+export interface JobBasis<T extends JobType> extends Reader {
   /** Reports all that is known so far. A later partial replaces it, so never change it afterwards. */
   partial(partial: JobPartial<T>): void;
-  /** Reads a field's text. A failure carries `field`. */
+}
+
+export interface JobContext<T extends JobType> extends JobBasis<T> {
+  /** These three read a field's text. A failure carries `field`. */
+  read(typed: TypedExpression, field?: string): { recipe: Recipe; value: Value };
+  rational(typed: TypedExpression, field?: string): Q.Rational;
   integer(typed: TypedExpression, field?: string): Integer;
+  /**
+   * Makes a result ready for the screen. Its recipe is its own digits, unless a shorter one is
+   * given, as it should be for a huge value.
+   */
+  show(value: Q.Rational, places: number, recipe?: Recipe): ShownValue;
 }
 
 /** The handlers of some jobs. Each is synchronous, and fails by throwing a CalcError. */
@@ -18,18 +31,25 @@ export type Handlers<Types extends JobType> = {
   [T in Types]: (input: JobInput<T>, context: JobContext<T>) => JobOutput<T>;
 };
 
-export function createContext<T extends JobType>(
-  setting: Omit<JobContext<T>, 'integer'>,
-): JobContext<T> {
+/** Lays any failure of `read` at a field's door. */
+export function inField<T>(field: string | undefined, read: () => T): T {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof CalcError)) throw error;
+    throw new CalcError(error.failure.code, { ...error.failure, field });
+  }
+}
+
+export function createContext<T extends JobType>(basis: JobBasis<T>): JobContext<T> {
   return {
-    ...setting,
-    integer(typed, field) {
-      try {
-        return requireInteger(readTyped(setting, typed).value);
-      } catch (error) {
-        if (!(error instanceof CalcError)) throw error;
-        throw new CalcError(error.failure.code, { ...error.failure, field });
-      }
+    ...basis,
+    read: (typed, field) => inField(field, () => readTyped(basis, typed)),
+    rational: (typed, field) => inField(field, () => requireExact(readTyped(basis, typed).value)),
+    integer: (typed, field) => inField(field, () => requireInteger(readTyped(basis, typed).value)),
+    show(value, places, recipe = { expression: Q.toString(value), angle: 'deg' }) {
+      basis.cache.set(recipe, value);
+      return { recipe, summary: summarize(value, places) };
     },
   };
 }

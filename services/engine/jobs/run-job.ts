@@ -3,13 +3,13 @@ import type { JobInput, JobOutcome, JobType } from '@/types/jobs';
 import { CalcError, NeedsConfirmation } from '@/utils/errors';
 import { withMeter, type Meter } from '@/utils/meter';
 
-import { createContext, type JobContext } from './context';
+import { createContext, type JobBasis } from './context';
 import { handlers } from './index';
 
 /** What a meter throws to stop its job. */
 export class Interrupted extends Error {}
 
-export interface JobSetting<T extends JobType> extends Omit<JobContext<T>, 'integer'> {
+export interface JobSetting<T extends JobType> extends JobBasis<T> {
   meter: Meter;
 }
 

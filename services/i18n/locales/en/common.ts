@@ -13,6 +13,9 @@ export const common = {
   retry: 'Try again',
   undo: 'Undo',
   working: 'Working…',
+  cancelled: 'Cancelled before it finished.',
+  timeTaken: 'Took {{time}}',
+  sideways: 'Scroll sideways for more',
   settingsNotSaved: 'Settings could not be saved. Your change holds until you close the app.',
   notFound: {
     title: 'Page not found',

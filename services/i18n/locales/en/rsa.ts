@@ -1,7 +1,6 @@
 export const rsa = {
   title: 'RSA',
   learningOnly: 'For learning only',
-  cancelled: 'Cancelled before it finished.',
   intro: {
     title: 'A lock anyone can close',
     message:
@@ -124,7 +123,6 @@ export const rsa = {
   table: {
     row: 'Row',
     block: 'Block',
-    sideways: 'Scroll sideways for more',
     rowOf: 'Row to work out, of {{total, grouped}}',
     blockOf: 'Block to follow, of {{total, grouped}}',
     previous: 'Previous: {{what}}',

@@ -15,6 +15,9 @@ export const common: typeof english = {
   retry: 'Riprova',
   undo: 'Ripristina',
   working: 'Calcolo in corso…',
+  cancelled: 'Calcolo annullato prima della fine.',
+  timeTaken: 'Tempo impiegato: {{time}}',
+  sideways: 'Scorri di lato per vedere tutto',
   settingsNotSaved:
     'Impossibile salvare le impostazioni. La modifica vale fino alla chiusura dell’app.',
   notFound: {

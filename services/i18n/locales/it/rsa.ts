@@ -4,7 +4,6 @@ import type { rsa as english } from '../en/rsa';
 export const rsa: Translation<typeof english> = {
   title: 'RSA',
   learningOnly: 'Solo per imparare',
-  cancelled: 'Calcolo annullato prima della fine.',
   intro: {
     title: 'Un lucchetto che tutti possono chiudere',
     message:
@@ -128,7 +127,6 @@ export const rsa: Translation<typeof english> = {
   table: {
     row: 'Riga',
     block: 'Blocco',
-    sideways: 'Scorri di lato per vedere tutto',
     rowOf: 'Riga da svolgere, su {{total, grouped}}',
     blockOf: 'Blocco da seguire, su {{total, grouped}}',
     previous: 'Precedente: {{what}}',

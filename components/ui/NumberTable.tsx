@@ -1,8 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { MONO_ADVANCE, space, typeScale, useTheme } from '@/components/theme';
-import { Column, Table, Text, type TableColumn } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
+
+import { Column } from './layout';
+import { Table, type TableColumn } from './Table';
+import { Text } from './Text';
 
 export type Heading = Omit<TableColumn, 'characters'>;
 
@@ -40,7 +43,7 @@ export function NumberTable({ headings, rows, ...table }: NumberTableProps): Rea
     <Column $gap="xs" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}>
       {needed > room && (
         <Text variant="small" tone="muted" align="right" aria-hidden>
-          {t('rsa.table.sideways')}
+          {t('common.sideways')}
         </Text>
       )}
       <Table

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Job } from '@/components/engine/useJob';
 import { JobStatus, Notice } from '@/components/ui';
 import { useFailureText, useTranslation } from '@/services/i18n';
 import type { JobType } from '@/types/jobs';
+
+import type { Job } from './useJob';
 
 interface JobStateProps {
   job: Pick<Job<JobType>, 'state' | 'progress' | 'failure' | 'cancel'>;
@@ -24,7 +25,7 @@ export function JobState({ job, label, onRetry }: JobStateProps): ReactElement |
     return <Notice kind="error" message={failureText(job.failure)} action={action} />;
   }
   if (job.state === 'cancelled') {
-    return <Notice message={t('rsa.cancelled')} action={action} testID="rsa-cancelled" />;
+    return <Notice message={t('common.cancelled')} action={action} testID="cancelled" />;
   }
   return null;
 }

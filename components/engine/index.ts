@@ -1,0 +1,4 @@
+export { JobState } from './JobState';
+export { TimeTaken } from './TimeTaken';
+export { typed } from './typed';
+export { useJob, type Job, type JobStatus } from './useJob';
