@@ -30,6 +30,18 @@ const dark: typeof light = {
 
 export const palettes = { light, dark };
 
+/** The colours offered for the accent, and given to tags. */
+export const swatches = {
+  amber: '#FFB534',
+  orange: '#FF7A33',
+  red: '#E5484D',
+  pink: '#F27DB8',
+  violet: '#9B7BF5',
+  blue: '#3D9BFF',
+  teal: '#22C3C3',
+  green: '#5CC76B',
+} as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const size = {

@@ -12,6 +12,7 @@ export interface ChipProps extends Omit<TouchableProps, 'children' | 'accented'>
   /** Given, the chip is a filter that is on or off. Left out, it is a button. */
   selected?: boolean;
   icon?: IconName;
+  iconColor?: string;
   /** Sets the label as an expression. */
   mono?: boolean;
 }
@@ -22,6 +23,7 @@ export function Chip({
   spokenLabel = label,
   selected,
   icon,
+  iconColor,
   mono,
   style,
   ...props
@@ -36,7 +38,7 @@ export function Chip({
       accented={selected}
       style={[styles.chip, { borderColor: colors.line, backgroundColor: colors.surface }, style]}
     >
-      {icon && <Icon name={icon} tone={tone} size={18} />}
+      {icon && <Icon name={icon} tone={tone} color={selected ? undefined : iconColor} size={18} />}
       <Text variant={mono ? 'numberSmall' : 'small'} tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 
-import { size as sizes, useTheme } from '@/components/theme';
+import { readableOn, size as sizes, useTheme } from '@/components/theme';
 
 import type { Tone } from './Text';
 
@@ -10,11 +10,14 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 export interface IconProps {
   name: IconName;
   tone?: Tone;
+  /** A colour of the user's, such as a tag's. It takes the tone's place, adjusted to stay readable. */
+  color?: string;
   size?: number;
 }
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, tone = 'text', size = sizes.icon }: IconProps): ReactElement {
+export function Icon({ name, tone = 'text', color, size = sizes.icon }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[tone]} />;
+  const ink = color ? readableOn(color, [colors.surface]) : colors[tone];
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={ink} />;
 }
