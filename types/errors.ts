@@ -24,6 +24,8 @@ export type ExpressionErrorCode =
   | 'percentSign'
   | 'decimalComma'
   | 'malformedNumber'
+  /** Money that is thousands in one language and has three decimals in the other. */
+  | 'ambiguousAmount'
   | 'inputTooLong'
   | 'nestedTooDeep'
   | 'noAnswer'

@@ -1,5 +1,6 @@
 export * from './digits';
 export * from './fit';
+export * from './money';
 export * from './pieces';
 export * from './rows';
 export * from './scroll-map';

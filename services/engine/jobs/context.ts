@@ -2,7 +2,13 @@ import type { TypedExpression } from '@/types/calculator-jobs';
 import type { JobInput, JobOutput, JobPartial, JobType } from '@/types/jobs';
 import type { Recipe, ShownValue } from '@/types/value';
 import { CalcError } from '@/utils/errors';
-import { requireExact, requireInteger, summarize, type Value } from '@/utils/expression';
+import {
+  amountText,
+  requireExact,
+  requireInteger,
+  summarize,
+  type Value,
+} from '@/utils/expression';
 import type { Integer } from '@/utils/integer';
 import * as Q from '@/utils/rational';
 
@@ -15,10 +21,12 @@ export interface JobBasis<T extends JobType> extends Reader {
 }
 
 export interface JobContext<T extends JobType> extends JobBasis<T> {
-  /** These three read a field's text. A failure carries `field`. */
+  /** These read a field's text. A failure carries `field`. */
   read(typed: TypedExpression, field?: string): { recipe: Recipe; value: Value };
   rational(typed: TypedExpression, field?: string): Q.Rational;
   integer(typed: TypedExpression, field?: string): Integer;
+  /** Money, with or without a currency sign or code: `$10,000.50`, `10.000,50 €`. */
+  amount(typed: TypedExpression, field?: string): Q.Rational;
   /**
    * Makes a result ready for the screen. Its recipe is its own digits, unless a shorter one is
    * given, as it should be for a huge value.
@@ -47,6 +55,11 @@ export function createContext<T extends JobType>(basis: JobBasis<T>): JobContext
     read: (typed, field) => inField(field, () => readTyped(basis, typed)),
     rational: (typed, field) => inField(field, () => requireExact(readTyped(basis, typed).value)),
     integer: (typed, field) => inField(field, () => requireInteger(readTyped(basis, typed).value)),
+    amount: (typed, field) =>
+      inField(field, () => {
+        const text = amountText(typed.text, typed.locale);
+        return requireExact(readTyped(basis, { ...typed, text }).value);
+      }),
     show(value, places, recipe = { expression: Q.toString(value), angle: 'deg' }) {
       basis.cache.set(recipe, value);
       return { recipe, summary: summarize(value, places) };

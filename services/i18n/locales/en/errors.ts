@@ -21,6 +21,8 @@ export const errors = {
   decimalComma:
     'The comma at position {{position}} does not group three digits. For decimals use a point, as in 1.9',
   malformedNumber: 'The number has a misplaced mark or digit at position {{position}}',
+  ambiguousAmount:
+    'These could be thousands or decimals. Write thousands as 10,000 and decimals as 10.00 or 10.0000',
   inputTooLong: 'The expression is longer than 12,000,000 characters',
   nestedTooDeep: 'The expression is nested more than 1,000 levels deep',
   answerChainTooLong: '“ans” rests on too many earlier results. Type its value to go on.',

@@ -21,6 +21,8 @@ export const errors: typeof english = {
   decimalComma:
     'La virgola in posizione {{position}} non raggruppa tre cifre. Scrivi i decimali come in 1,9',
   malformedNumber: 'Il numero ha un segno o una cifra fuori posto in posizione {{position}}',
+  ambiguousAmount:
+    'Potrebbero essere migliaia o decimali. Scrivi le migliaia come 10.000 e i decimali come 10,00 o 10,0000',
   inputTooLong: 'L’espressione supera i 12.000.000 di caratteri',
   nestedTooDeep: 'L’espressione ha più di 1.000 livelli di annidamento',
   answerChainTooLong:
