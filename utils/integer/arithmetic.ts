@@ -89,7 +89,8 @@ export function divMod(a: Integer, b: Integer): [quotient: Integer, remainder: I
 
 export function div(a: Integer, b: Integer): Integer {
   if (typeof a === 'bigint' && typeof b === 'bigint' && a >= 0n && b > 0n) return a / b;
-  return divMod(a, b)[0];
+  if (sign(a) < 0 || sign(b) <= 0 || b === 1n) return divMod(a, b)[0];
+  return fromLarge(divide(toLarge(a), toLarge(b))[0]);
 }
 
 export function mod(a: Integer, b: Integer): Integer {

@@ -67,6 +67,7 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
         const a = q * b + [0n, -1n, other % b][kind];
         const [quotient, rest] = Z.divMod(from(a), from(b));
         expectSame(quotient, floorDiv(a, b));
+        expectSame(Z.div(from(a), from(b)), floorDiv(a, b));
         expectSame(rest, floorMod(a, b));
       },
       300,

@@ -94,9 +94,10 @@ export function fromNumber(n: number): Integer {
 /** The nearest double, or ±Infinity. */
 export function toNumber(x: Integer): number {
   if (typeof x !== 'bigint') return x.negative ? -Infinity : Infinity;
+  // On Hermes 0.12, which has no kernels, Number(bigint) is wrong or crashes from 2^63 up.
+  if (hasKernels()) return Number(x);
   const size = x < 0n ? -x : x;
   if (size < EXACT_IN_DOUBLE) return Number(x);
-  // On Hermes 0.12, Number(bigint) is wrong or crashes from 2^63 up. Hexadecimal text is sound.
   const magnitude = size < PAST_DOUBLES ? Number(`0x${size.toString(16)}`) : Infinity;
   return x < 0n ? -magnitude : magnitude;
 }

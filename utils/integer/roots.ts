@@ -2,11 +2,14 @@ import { CalcError } from '@/utils/errors';
 import { spend } from '@/utils/meter';
 
 import { add, compare, div, divMod, mul, pow, sign, sub } from './arithmetic';
-import { log10, toNumber, type Integer } from './integer';
+import { fromLarge, log10, toLarge, toNumber, workingInBase, type Integer } from './integer';
+import { squareRootSchoolbook } from './large/root-schoolbook';
+import { hasKernels } from './runtime';
 import { cheapBase, shift } from './shift';
+import { thresholds } from './thresholds';
 
-/** Up to 10^this, Newton's steps on whole bigints beat splitting them. */
-const NEWTON_LOG = 300;
+/** Below this, Newton's steps on whole bigints are quickest. */
+const NEWTON_BELOW = 1n << 1000n;
 
 /** Newton's method from a double's root. Each step doubles the bits that are right. */
 function sqrtNewton(x: bigint): bigint {
@@ -19,18 +22,29 @@ function sqrtNewton(x: bigint): bigint {
   return root;
 }
 
+type RootAndRest = [root: Integer, rest: Integer];
+
+/** For a root that is right or one too large. */
+function settle([root, rest]: RootAndRest): RootAndRest {
+  return sign(rest) >= 0 ? [root, rest] : [sub(root, 1n), sub(add(rest, add(root, root)), 1n)];
+}
+
 /**
- * The root and x − root² (Zimmermann, "Karatsuba square root"). For 54756:
+ * The root or one more, and x − root² (Zimmermann, "Karatsuba square root"). For 54756:
  * √547 is 23 rest 18; 185 ÷ (2·23) is 4 rest 1; so the root is 234 and 16 − 4² is left.
  */
-function sqrtRem(x: Integer): [root: Integer, rest: Integer] {
+function nearRoot(x: Integer): RootAndRest {
   const log = log10(x);
   spend(20 * log + 500);
-  if (typeof x === 'bigint' && log < NEWTON_LOG) {
+  if (typeof x === 'bigint' && x < NEWTON_BELOW) {
     const root = sqrtNewton(x);
     return [root, x - root * root];
   }
   const base = cheapBase(x);
+  if (hasKernels() && log < 10 * thresholds.rootLimbs) {
+    const [root, rest] = squareRootSchoolbook(workingInBase(base, () => toLarge(x)));
+    return [fromLarge(root), fromLarge(rest)];
+  }
   // A whole number of limbs in either radix, and short enough that the root's top half is longer.
   const unit = base === 10 ? 5 : 16;
   const k = unit * Math.floor((log / Math.log10(base) / 4 - 1) / unit);
@@ -40,12 +54,9 @@ function sqrtRem(x: Integer): [root: Integer, rest: Integer] {
   };
   const [upper, low] = split(x);
   const [high, middle] = split(upper);
-  const [top, topRest] = sqrtRem(high);
+  const [top, topRest] = settle(nearRoot(high));
   const [digit, left] = divMod(add(shift(topRest, base, k), middle), add(top, top));
-  const root = add(shift(top, base, k), digit);
-  const rest = sub(add(shift(left, base, k), low), mul(digit, digit));
-  if (sign(rest) >= 0) return [root, rest];
-  return [sub(root, 1n), sub(add(rest, add(root, root)), 1n)];
+  return [add(shift(top, base, k), digit), sub(add(shift(left, base, k), low), mul(digit, digit))];
 }
 
 /** A value at or a little above the root. */
@@ -61,7 +72,7 @@ function rootFromAbove(x: Integer, degree: number): Integer {
 export function iroot(x: Integer, degree: number): Integer {
   if (sign(x) < 0) throw new CalcError('outOfDomain');
   if (x === 0n || degree === 1) return x;
-  if (degree === 2) return sqrtRem(x)[0];
+  if (degree === 2) return isqrt(x);
   for (let root = rootFromAbove(x, degree); ;) {
     spend(100 * log10(x) + 500);
     const power = pow(root, degree - 1);
@@ -70,6 +81,10 @@ export function iroot(x: Integer, degree: number): Integer {
   }
 }
 
+/** floor(√x) for x ≥ 0, else `outOfDomain`. */
 export function isqrt(x: Integer): Integer {
-  return iroot(x, 2);
+  if (sign(x) < 0) throw new CalcError('outOfDomain');
+  if (typeof x === 'bigint' && x < NEWTON_BELOW) return sqrtNewton(x);
+  const [root, rest] = nearRoot(x);
+  return sign(rest) < 0 ? sub(root, 1n) : root;
 }

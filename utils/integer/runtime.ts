@@ -23,6 +23,7 @@ export type Kernels = Record<
   | 'rebase'
   | 'remainders'
   | 'rhoSteps'
+  | 'squareRootRows'
   | 'unpack'
   | 'widen',
   Kernel

@@ -3,10 +3,13 @@ import type { Base } from '@/types/value';
 import { abs, compare, pow } from './arithmetic';
 import { checkSize, fitsBigInt, fromLarge, log10, type Integer } from './integer';
 import { inRadix } from './large/convert';
-import { countDigits, formatDigits, parseDigits, radixFor } from './large/digits';
+import { countDigits, formatDigits, largeFromBigInt, parseDigits, radixFor } from './large/digits';
 import { BINARY, slice, zeroLimbs } from './large/large';
+import { hasKernels } from './runtime';
 
 const PREFIXES: Record<Base, string> = { 2: '0b', 8: '0o', 10: '', 16: '0x' };
+/** From here the kernel finds a bigint's decimal digits sooner than the runtime does. */
+const REBASE_FROM = 1n << 1000n;
 
 /** Clean digits with an optional leading "-". */
 export function parse(text: string, base: Base = 10): Integer {
@@ -30,9 +33,12 @@ export function fromBytes(bytes: Uint8Array): Integer {
 
 /** Upper case, no prefix, with "-" when negative. */
 export function toString(x: Integer, base: Base = 10): string {
-  if (typeof x === 'bigint') return base === 16 ? x.toString(16).toUpperCase() : x.toString(base);
-  const digits = formatDigits(inRadix(x, radixFor(base)), base);
-  return x.negative ? `-${digits}` : digits;
+  if (typeof x === 'bigint' && (base !== 10 || x < REBASE_FROM || !hasKernels())) {
+    return base === 16 ? x.toString(16).toUpperCase() : x.toString(base);
+  }
+  const value = inRadix(typeof x === 'bigint' ? largeFromBigInt(x) : x, radixFor(base));
+  const digits = formatDigits(value, base);
+  return value.negative ? `-${digits}` : digits;
 }
 
 /** Up to `count` digits of the magnitude from offset `start`; 0 is the most significant. */

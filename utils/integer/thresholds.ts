@@ -8,6 +8,8 @@ export const thresholds = {
   sharedFftLimbs: 48,
   /** Limbs of both quotient and divisor from which Newton's method beats long division. */
   newtonLimbs: 400,
+  /** Limbs of a square root up to which it is found digit by digit. */
+  rootLimbs: 1100,
   /** Limbs up to which a half-gcd is left to the Lehmer kernel. */
-  lehmerLimbs: 256,
+  lehmerLimbs: 320,
 };

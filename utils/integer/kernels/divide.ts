@@ -6,6 +6,21 @@ function leading(top: usize, inverse: f64): f64 {
   return load<f64>(top) + (load<f64>(top - 8) + low * inverse) * inverse;
 }
 
+/** row ← row − digit·factors, over `bytes` rounded up to four coefficients. */
+function subtractRow(row: usize, factors: usize, bytes: usize, digit: f64): void {
+  const scale = f64x2.splat(digit);
+  for (const end = row + bytes; row < end; row += 32, factors += 32) {
+    v128.store(row, sub(v128.load(row), mul(scale, v128.load(factors))));
+    v128.store(row, sub(v128.load(row, 16), mul(scale, v128.load(factors, 16))), 16);
+  }
+}
+
+/** Moves the coefficient at `top` into the one below. */
+function foldDown(top: usize, radix: f64): void {
+  store<f64>(top - 8, load<f64>(top - 8) + load<f64>(top) * radix);
+  store<f64>(top, 0);
+}
+
 /**
  * Long division with no carries: writes quotient coefficients `from` − 1 down to `to` and leaves
  * the remainder in `rest`. Each is rounded to nearest and may be negative; the next makes up for
@@ -29,15 +44,31 @@ export function divideRows(
     const top = row + bytes - 8;
     const digit = nearest(inline.always(leading(top, inverse)) * reciprocal);
     store<f64>(quotient + from * 8, digit);
-    const factor = f64x2.splat(digit);
-    for (let i: usize = 0; i < bytes; i += 32) {
-      const r = row + i;
-      const d = divisor + i;
-      v128.store(r, sub(v128.load(r), mul(factor, v128.load(d))));
-      v128.store(r, sub(v128.load(r, 16), mul(factor, v128.load(d, 16))), 16);
-    }
-    if (from === 0) break;
-    store<f64>(top - 8, load<f64>(top - 8) + load<f64>(top) * radix);
-    store<f64>(top, 0);
+    inline.always(subtractRow(row, divisor, bytes, digit));
+    if (from > 0) foldDown(top, radix);
+  }
+}
+
+/**
+ * The square root by the same method: leaves x − s² in `rest`, which holds x in 2·`count`
+ * coefficients, where s is the nearest whole number to √x or next to it. With the part s′ found so
+ * far, what is still missing is √x − s′ = rest / (√x + s′).
+ */
+export function squareRootRows(root: usize, rest: usize, count: usize, radix: f64): void {
+  const inverse = 1 / radix;
+  foldDown(rest + count * 16 - 8, radix);
+  // In units of the root's top coefficient.
+  const whole = sqrt(leading(rest + count * 16 - 16, inverse));
+  let found: f64 = 0;
+  let place: f64 = 1;
+  for (let k = count; k-- > 0; place *= k + 5 > count ? inverse : 0) {
+    const top = rest + (count - 1 + k) * 8;
+    const digit = nearest(inline.always(leading(top, inverse)) * (1 / (whole + found)));
+    found += digit * place;
+    // (s′ + d)² − s′² = 2d·(s′ + d/2)
+    store<f64>(root + k * 8, digit / 2);
+    inline.always(subtractRow(rest + k * 16, root + k * 8, (count - k) * 8, 2 * digit));
+    store<f64>(root + k * 8, digit);
+    if (k > 0) foldDown(top, radix);
   }
 }

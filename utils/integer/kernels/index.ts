@@ -1,7 +1,7 @@
 // AssemblyScript. The callers own the memory: every `usize` here is a byte address or a stride.
 export { carry, widen } from './carry';
 export { convolve } from './convolve';
-export { divideRows } from './divide';
+export { divideRows, squareRootRows } from './divide';
 export { fillTwiddles, forward2, forward4, inverse2, inverse4 } from './fft';
 export { multiplyLeaves } from './fft-leaves';
 export { pack, unpack } from './fft-pack';

@@ -14,10 +14,16 @@ export function writeCoefficients(space: Workspace, { limbs }: Large): number {
   return at;
 }
 
-/** The signed number whose magnitude fits `count` limbs and whose coefficients are at `at`. */
-export function readCoefficients(space: Workspace, at: number, count: number, radix: Radix): Large {
+/** The signed number that fits `count` limbs, from its coefficients, `step` bytes apart. */
+export function readCoefficients(
+  space: Workspace,
+  at: number,
+  count: number,
+  radix: Radix,
+  step = 8,
+): Large {
   const quarter = Math.ceil(count / 4);
   const staged = space.allocate(quarter * 16);
-  const negative = space.kernels.carry(staged, at, quarter, 8, quarter * 8, radix);
+  const negative = space.kernels.carry(staged, at, quarter, step, quarter * step, radix);
   return large(radix, space.read(staged, count), negative !== 0);
 }

@@ -11,8 +11,9 @@ import { spend } from '@/utils/meter';
 import { withWorkspace } from '../runtime';
 import { thresholds } from '../thresholds';
 import { add, subtract } from './add';
+import { MARGIN, readCoefficients } from './coefficients';
 import { divide } from './divide';
-import { compareMagnitudes, large, negate, shiftLimbs, single, slice, type Large } from './large';
+import { compareMagnitudes, negate, shiftLimbs, single, slice, type Large } from './large';
 import { multiply, sumsOfProducts } from './multiply';
 
 export type Pair = readonly [Large, Large];
@@ -55,27 +56,25 @@ function lehmerSteps(columns: Columns, target: number): Columns {
   const [[a, b], ...carried] = columns;
   const size = a.limbs.length;
   const track = carried.length > 0;
-  spend(size * (size - target) * 2);
-  const { steps, rows } = withWorkspace((space) => {
-    const at = space.zeros(size * 3);
-    const work = space.zeros(6 * (size + 4));
-    space.write(at, a.limbs);
-    space.write(at + size * 4, b.limbs);
-    const steps = space.kernels.lehmer(at, size, target, +track, work, a.radix);
-    const rows: Large[] = [];
-    for (let i = 0; i < (track ? 6 : 2); i++) {
-      const negative = i >= 2 && (i === 3 || i === 4) === (steps % 2 === 0);
-      rows.push(large(a.radix, space.read(at + i * size * 4, size), negative));
-    }
-    return { steps, rows };
+  spend(size * (size - target));
+  const found = withWorkspace((space) => {
+    const stride = (size + 8) * 16;
+    const pairs = space.zeros((stride / 8) * (track ? 3 : 1), MARGIN);
+    const limbs = space.zeros(size);
+    space.write(limbs, a.limbs);
+    space.write(limbs + size * 4, b.limbs);
+    if (space.kernels.lehmer(pairs, stride, limbs, size, target, +track, a.radix) === 0) return;
+    return (track ? [0, 1, 2] : [0]).map((index): Pair => {
+      const at = pairs + index * stride;
+      return [
+        readCoefficients(space, at, size + 1, a.radix, 16),
+        readCoefficients(space, at + 8, size + 1, a.radix, 16),
+      ];
+    });
   });
-  if (steps === 0) return divisionStep(columns);
-  const [first, second, w, x, y, z] = rows;
-  const matrix: Columns = [
-    [w, x],
-    [y, z],
-  ];
-  return [[first, second], ...(track ? apply(matrix, [], carried) : [])];
+  if (!found) return divisionStep(columns);
+  const [reduced, ...matrix] = found;
+  return track ? [reduced, ...apply(matrix, [], carried)] : found;
 }
 
 /** Restores a ≥ b ≥ 0. */
