@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sqlite',
+    './scripts/plugins/with-widget',
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     [
       'expo-splash-screen',

@@ -8,6 +8,7 @@ import { EngineHost } from '@/components/engine/EngineHost';
 import { ThemeProvider, useTheme } from '@/components/theme';
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import { NotificationHost, notify } from '@/components/ui';
+import { useWidget } from '@/components/widget/useWidget';
 import { i18n } from '@/services/i18n';
 import { loadSettings, useLocale, useSettings } from '@/services/settings';
 
@@ -35,6 +36,7 @@ function Navigation(): ReactElement {
 
   useSystemChrome();
   useFailedSaveNotice();
+  useWidget();
   useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
   useEffect(() => SplashScreen.hide(), []);
 

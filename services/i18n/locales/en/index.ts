@@ -7,6 +7,7 @@ import { rsa } from './rsa';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
+import { widget } from './widget';
 
 export const en = {
   calculator,
@@ -18,4 +19,5 @@ export const en = {
   settings,
   steps,
   tools,
+  widget,
 };

@@ -9,6 +9,7 @@ import { rsa } from './rsa';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
+import { widget } from './widget';
 
 export const it: Translation<typeof en> = {
   calculator,
@@ -20,4 +21,5 @@ export const it: Translation<typeof en> = {
   settings,
   steps,
   tools,
+  widget,
 };
