@@ -1,3 +1,5 @@
+import type { CollatzErrorCode } from './collatz';
+
 /** Why a calculation failed. Only the screen turns a code into words. */
 export type EngineErrorCode =
   /** Above the hard limit, out of memory, or the engine died. */
@@ -37,7 +39,8 @@ export type ExpressionErrorCode =
   | 'tooMuchWork'
   | 'indexOutOfRange';
 
-export type ErrorCode = EngineErrorCode | ArithmeticErrorCode | ExpressionErrorCode;
+export type ErrorCode =
+  EngineErrorCode | ArithmeticErrorCode | ExpressionErrorCode | CollatzErrorCode;
 
 export interface Failure {
   code: ErrorCode;

@@ -1,9 +1,10 @@
 import type { CalculatorJobs } from './calculator-jobs';
+import type { CollatzJobs } from './collatz';
 import type { Failure } from './errors';
 import type { RsaJobs } from './rsa';
 
 /** Every job the engine runs, by name. Inputs, partials and outputs are plain JSON. */
-export type Jobs = CalculatorJobs & RsaJobs;
+export type Jobs = CalculatorJobs & RsaJobs & CollatzJobs;
 
 export type JobType = keyof Jobs;
 export type JobInput<T extends JobType> = Jobs[T]['input'];

@@ -15,4 +15,5 @@ export interface Tool {
 /** The hub's tiles, in order. */
 export const TOOLS: readonly Tool[] = [
   { id: 'rsa', href: '/tools/rsa', icon: 'key-outline', sample: 'n = p × q' },
+  { id: 'collatz', href: '/tools/collatz', icon: 'chart-line-variant', sample: 'n → 3n + 1' },
 ];

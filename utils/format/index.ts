@@ -1,4 +1,5 @@
 export * from './digits';
+export * from './double';
 export * from './fit';
 export * from './money';
 export * from './pieces';

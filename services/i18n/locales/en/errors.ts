@@ -27,6 +27,7 @@ export const errors = {
   nestedTooDeep: 'The expression is nested more than 1,000 levels deep',
   answerChainTooLong: '“ans” rests on too many earlier results. Type its value to go on.',
   noAnswer: 'There is no previous result for “ans” yet',
+  startBelowOne: 'The start value must be 1 or more',
   notInteger: 'A whole number is needed here',
   notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',
   undetermined:

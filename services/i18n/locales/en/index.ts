@@ -1,4 +1,5 @@
 import { calculator } from './calculator';
+import { collatz } from './collatz';
 import { common } from './common';
 import { errors } from './errors';
 import { history } from './history';
@@ -11,6 +12,7 @@ import { widget } from './widget';
 
 export const en = {
   calculator,
+  collatz,
   common,
   errors,
   history,

@@ -28,6 +28,7 @@ export const errors: typeof english = {
   answerChainTooLong:
     '«ans» dipende da troppi risultati precedenti. Digita il suo valore per continuare.',
   noAnswer: 'Non c’è ancora un risultato precedente per «ans»',
+  startBelowOne: 'Il valore iniziale deve essere almeno 1',
   notInteger: 'Qui serve un numero intero',
   notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
   undetermined:

@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import type { Translation } from '../../translation';
 import { calculator } from './calculator';
+import { collatz } from './collatz';
 import { common } from './common';
 import { errors } from './errors';
 import { history } from './history';
@@ -13,6 +14,7 @@ import { widget } from './widget';
 
 export const it: Translation<typeof en> = {
   calculator,
+  collatz,
   common,
   errors,
   history,

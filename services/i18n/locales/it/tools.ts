@@ -4,4 +4,5 @@ import type { tools as english } from '../en/tools';
 export const tools: Translation<typeof english> = {
   title: 'Strumenti',
   rsa: { name: 'RSA', summary: 'Crea una chiave passo per passo e provala' },
+  collatz: { name: 'Collatz', summary: 'Segui 3n + 1 nella sua discesa verso 1' },
 };

@@ -1,0 +1,1 @@
+export { CollatzScreen as default } from '@/components/collatz/CollatzScreen';

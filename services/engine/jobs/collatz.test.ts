@@ -1,0 +1,30 @@
+import { rawText } from '@/utils/expression';
+
+import { readRecipe } from './read-value';
+import { runJob } from './run-job';
+import { ValueCache } from './value-cache';
+
+const reader = () => ({ cache: new ValueCache(), random: () => {} });
+const meter = { spend: () => {}, progress: () => {} };
+const run = (text, maxDigits?) =>
+  runJob(
+    'collatz',
+    { start: { text, locale: 'en', angle: 'deg' }, maxDigits },
+    { ...reader(), meter, partial: () => {} },
+  );
+
+test.each([
+  ['27', 9232n],
+  ['2^5000', 2n ** 5000n],
+  ['10^3000+1', 3n * 10n ** 3000n + 4n],
+])('a fresh engine makes the peak of %s again from a short recipe', (text, peak) => {
+  const { recipe, summary } = run(text).output.peak;
+  const digits = rawText(readRecipe(reader(), recipe), 10, 0);
+  expect(BigInt(digits)).toBe(peak);
+  expect(summary.digits[10].count).toBe(digits.length);
+  expect(JSON.stringify(recipe).length).toBeLessThan(200);
+});
+
+test('a start above the maximum digits asks first', () => {
+  expect(run('10^20000', 10_000)).toEqual({ state: 'needsConfirmation', estimatedDigits: 20_001 });
+});

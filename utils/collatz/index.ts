@@ -1,0 +1,1 @@
+export { collatz, MAX_STEPS, type PeakFormula } from './run';
