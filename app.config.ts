@@ -2,6 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.arbitraryprecision.calculator';
 const PRUSSIAN_BLUE = '#0A2140';
+const CAMERA_REASON = {
+  en: 'The camera reads an expression for the calculator. The photo stays on this device and is deleted once read.',
+  it: 'La fotocamera legge un’espressione per la calcolatrice. La foto resta su questo dispositivo e viene eliminata dopo la lettura.',
+};
 
 const config: ExpoConfig = {
   name: 'Arbitrary Precision Calculator',
@@ -15,11 +19,22 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Expo's template and libraries ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/icon/mark.png',
       monochromeImage: './assets/icon/mark.png',
       backgroundColor: PRUSSIAN_BLUE,
     },
+  },
+  locales: {
+    en: { ios: { NSCameraUsageDescription: CAMERA_REASON.en } },
+    it: { ios: { NSCameraUsageDescription: CAMERA_REASON.it } },
   },
   web: {
     bundler: 'metro',
@@ -31,6 +46,17 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sqlite',
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON.en,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    './scripts/plugins/no-backup',
+    './scripts/plugins/optional-camera',
     './scripts/plugins/with-widget',
     ['expo-localization', { supportedLocales: ['en', 'it'] }],
     [
