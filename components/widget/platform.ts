@@ -1,6 +1,6 @@
 import type { NumberStyle } from '@/utils/format';
 
-// The web has no widget. The phones' versions are platform.ios.ts and platform.android.tsx.
+// The web has no widget. The phones' versions are platform.ios.ts and platform.android.ts.
 
 /** Called once, from the app's entry. */
 export function registerWidget(): void {}

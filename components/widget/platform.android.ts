@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
@@ -16,8 +17,8 @@ import { readSnapshot } from './snapshot';
 async function draw(info: WidgetInfo, style: NumberStyle): Promise<WidgetRepresentation> {
   const layout = layOut(await readSnapshot(style), info.width, info.height);
   return {
-    light: <AndroidWidget layout={layout} scheme="light" />,
-    dark: <AndroidWidget layout={layout} scheme="dark" />,
+    light: createElement(AndroidWidget, { layout, scheme: 'light' }),
+    dark: createElement(AndroidWidget, { layout, scheme: 'dark' }),
   };
 }
 
