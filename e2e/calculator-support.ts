@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import initSqlJs from 'sql.js';
 
 import { expect } from './support';
 
@@ -29,36 +28,21 @@ export async function paste(page: Page, text: string, count = 1): Promise<void> 
   await page.keyboard.press('ControlOrMeta+V');
 }
 
-/** The bytes of the browser's history database, read as the app left them. */
-function databaseBytes(page: Page): Promise<number[]> {
-  return page.evaluate(async () => {
-    const POOL_HEADER = 4096;
-    const root = await navigator.storage.getDirectory();
-    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-    for await (const handle of (
-      pool as unknown as { values(): AsyncIterable<FileSystemFileHandle> }
-    ).values()) {
-      const file = await handle.getFile();
-      if ((await file.slice(0, 12).text()) !== '/history.db\0') continue;
-      return Array.from(new Uint8Array(await file.slice(POOL_HEADER).arrayBuffer()));
-    }
-    return [];
-  });
+/** The History screen lists exactly these expressions, newest first, whatever their spaces. */
+export async function expectListed(page: Page, expressions: string[]): Promise<void> {
+  const listed = async (): Promise<string[]> =>
+    (await page.getByTestId('history-expression').allTextContents()).map(withoutSpaces);
+  await expect.poll(listed).toEqual(expressions.map(withoutSpaces));
 }
 
-async function savedExpressions(page: Page): Promise<string[]> {
-  const { Database } = await initSqlJs();
-  const database = new Database(await databaseBytes(page));
-  const [rows] = database.exec('SELECT expression_preview FROM entries ORDER BY seq');
-  return rows?.values.map(([expression]) => String(expression).replaceAll(' ', '')) ?? [];
-}
+const withoutSpaces = (text: string): string => text.replaceAll(' ', '');
 
 /**
- * History holds exactly these expressions, oldest first. Entries are saved in order, so to show
- * that something was not saved, calculate something else after it.
+ * Visits History, which holds exactly these expressions, oldest first, and comes back. Entries are
+ * saved in order, so to show that something was not saved, calculate something else after it.
  */
 export async function expectSaved(page: Page, expressions: string[]): Promise<void> {
-  await expect(async () => expect(await savedExpressions(page)).toEqual(expressions)).toPass({
-    timeout: 15_000,
-  });
+  await page.getByTestId('tab-history').click();
+  await expectListed(page, [...expressions].reverse());
+  await page.getByTestId('tab-calculator').click();
 }

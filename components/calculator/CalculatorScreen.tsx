@@ -14,7 +14,6 @@ import { Keypad } from './Keypad';
 import { Remarks } from './Remarks';
 import { ResultArea } from './ResultArea';
 import { Toolbar } from './Toolbar';
-import { useSaveFailureNotice } from './useSaveFailureNotice';
 
 const keysSpan = (count: number, each: number): number => count * (each + size.line);
 const clamp = (x: number, min: number, max: number): number => Math.max(min, Math.min(x, max));
@@ -40,7 +39,6 @@ export function CalculatorScreen(): ReactElement {
   const hideKeyboard = useCallback(() => setSystemKeyboard(false), []);
   const untouched = useCalculator(({ draft, answer }) => draft.text === '' && !answer);
   useAppliedSettings();
-  useSaveFailureNotice();
 
   const landscape = width > height;
   const extended = landscape && width >= EXTENDED_FROM;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { space } from '@/components/theme';
-import { Chip, Column, TextField } from '@/components/ui';
+import { Chip, Column, IconButton, TextField } from '@/components/ui';
 import type { HistoryFilter } from '@/services/history';
 import { useTranslation } from '@/services/i18n';
 import type { Tag } from '@/types/history';
@@ -13,12 +13,14 @@ interface FiltersProps {
   onChange: (filter: HistoryFilter) => void;
 }
 
-const LONGEST_SEARCH = 1000;
+/** At worst a search costs its length times the length of all that it reads. */
+const LONGEST_SEARCH = 200;
 
 export function Filters({ filter, tags, onChange }: FiltersProps): ReactElement {
   const { t } = useTranslation();
   // The chosen tag stays in view after its last entry goes, so that it can be turned off.
-  const names = new Set(tags.map(({ name }) => name).concat(filter.tag ?? []));
+  const colors = new Map<string, string | undefined>(tags.map(({ name, color }) => [name, color]));
+  if (filter.tag && !colors.has(filter.tag)) colors.set(filter.tag, undefined);
   return (
     <Column $gap="sm">
       <TextField
@@ -32,6 +34,16 @@ export function Filters({ filter, tags, onChange }: FiltersProps): ReactElement 
         maxLength={LONGEST_SEARCH}
         value={filter.text ?? ''}
         onChangeText={(text) => onChange({ ...filter, text })}
+        trailing={
+          filter.text ? (
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('history.clearSearch')}
+              onPress={() => onChange({ ...filter, text: '' })}
+            />
+          ) : null
+        }
       />
       <ScrollView
         horizontal
@@ -45,12 +57,13 @@ export function Filters({ filter, tags, onChange }: FiltersProps): ReactElement 
           selected={Boolean(filter.starred)}
           onPress={() => onChange({ ...filter, starred: !filter.starred })}
         />
-        {[...names].map((name) => (
+        {[...colors].map(([name, color]) => (
           <Chip
             key={name}
-            icon="tag-outline"
+            icon="tag"
+            iconColor={color}
             label={name}
-            spokenLabel={t('history.tagFilter', { name })}
+            spokenLabel={t('history.tagNamed', { name })}
             selected={name === filter.tag}
             onPress={() => onChange({ ...filter, tag: name === filter.tag ? undefined : name })}
           />

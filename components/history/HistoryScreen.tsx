@@ -1,72 +1,43 @@
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { space } from '@/components/theme';
-import { Button, Dialog, EmptyState, IconButton, notify, Screen, Text } from '@/components/ui';
+import { Column, IconButton, notify, Screen, Text } from '@/components/ui';
 import { openRecipe } from '@/services/calculator';
 import { loadEntry } from '@/services/history';
 import { i18n, useTranslation } from '@/services/i18n';
-import type { HistoryEntry } from '@/types/history';
+import type { HistoryEntry, HistoryRow } from '@/types/history';
 
 import { EntryRow } from './EntryRow';
 import { ExportDialog } from './ExportDialog';
 import { Filters } from './Filters';
+import { NoRows } from './NoRows';
+import { StoredText } from './StoredText';
 import { TagDialog } from './TagDialog';
-import { useHistoryList } from './useHistoryList';
-
-const showCalculator = (): void => router.navigate('/');
+import { isFiltering, useHistoryList } from './useHistoryList';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { rows, tags, failed, filter, setFilter, loadMore, retry } = useHistoryList();
+  const list = useHistoryList();
+  const { rows, inside, tags } = list;
+  const shown = useMemo(() => rows.concat(inside), [rows, inside]);
   const [editing, setEditing] = useState(false);
   const [exporting, setExporting] = useState(false);
-  const [tagging, setTagging] = useState<string>();
+  const [tagging, setTagging] = useState<HistoryRow>();
   const [viewed, setViewed] = useState<HistoryEntry>();
-  const filtered = Boolean(filter.starred || filter.tag || filter.text);
-  const hasEntries = filtered || Boolean(rows?.length);
-  const closeViewed = (): void => setViewed(undefined);
+  const hasEntries = rows.length > 0 || isFiltering(list.source);
 
   const open = useCallback((id: string) => {
     loadEntry(id).then(
       (entry) => {
         if (!entry?.recipe) return setViewed(entry);
         openRecipe(entry.recipe);
-        showCalculator();
+        router.navigate('/');
       },
-      () => notify(i18n.t('history.unavailable'), { kind: 'error' }),
+      () => notify(i18n.t('history.notOpened'), { kind: 'error' }),
     );
   }, []);
-
-  function emptyState(): ReactElement | null {
-    if (failed) {
-      return (
-        <EmptyState
-          icon="database-alert-outline"
-          title={t('common.crashed.title')}
-          message={t('history.unavailable')}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
-      );
-    }
-    if (!rows) return null;
-    return filtered ? (
-      <EmptyState
-        icon="magnify"
-        title={t('history.noMatch.title')}
-        action={{ label: t('history.noMatch.action'), onPress: () => setFilter({}) }}
-      />
-    ) : (
-      <EmptyState
-        icon="history"
-        testID="history-empty"
-        title={t('history.empty.title')}
-        message={t('history.empty.message')}
-        action={{ label: t('history.empty.action'), onPress: showCalculator }}
-      />
-    );
-  }
 
   return (
     <Screen
@@ -84,7 +55,7 @@ export function HistoryScreen(): ReactElement {
               onPress={() => setEditing(!editing)}
             />
             <IconButton
-              icon="export-variant"
+              icon="tray-arrow-up"
               label={t('history.export.title')}
               testID="history-export"
               onPress={() => setExporting(true)}
@@ -94,35 +65,38 @@ export function HistoryScreen(): ReactElement {
       }
     >
       <FlatList
-        data={rows}
-        extraData={editing}
+        testID="history-list"
+        data={shown}
         renderItem={({ item }) => (
-          <EntryRow row={item} editing={editing} onOpen={open} onAddTag={setTagging} />
+          <Column $gap="sm">
+            {item === inside[0] && (
+              <Text variant="label" tone="muted" level={2}>
+                {t('history.inside')}
+              </Text>
+            )}
+            <EntryRow row={item} editing={editing} onOpen={open} onAddTag={setTagging} />
+          </Column>
         )}
-        ListHeaderComponent={<Filters filter={filter} tags={tags} onChange={setFilter} />}
-        ListEmptyComponent={emptyState()}
-        onEndReached={loadMore}
-        windowSize={7}
+        ListHeaderComponent={
+          hasEntries ? <Filters filter={list.filter} tags={tags} onChange={list.setFilter} /> : null
+        }
+        ListEmptyComponent={<NoRows list={list} />}
+        ListFooterComponent={
+          list.state === 'searching' ? (
+            <Text variant="small" tone="muted" align="center" testID="history-searching">
+              {t('history.searching')}
+            </Text>
+          ) : null
+        }
+        onEndReached={list.loadMore}
+        initialNumToRender={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
       {exporting && <ExportDialog onClose={() => setExporting(false)} />}
-      {tagging && <TagDialog entryId={tagging} tags={tags} onClose={() => setTagging(undefined)} />}
-      {viewed && (
-        <Dialog
-          visible
-          title={t('number.spoken.result')}
-          onClose={closeViewed}
-          actions={<Button label={t('common.close')} onPress={closeViewed} />}
-        >
-          <Text selectable variant="numberSmall" tone="muted">
-            {viewed.expression}
-          </Text>
-          <Text selectable variant="number">
-            {viewed.resultDecimal}
-          </Text>
-        </Dialog>
-      )}
+      {tagging && <TagDialog row={tagging} tags={tags} onClose={() => setTagging(undefined)} />}
+      {viewed && <StoredText entry={viewed} onClose={() => setViewed(undefined)} />}
     </Screen>
   );
 }

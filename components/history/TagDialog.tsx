@@ -1,28 +1,34 @@
 import { useState, type ReactElement } from 'react';
 
+import { swatches } from '@/components/theme';
 import { Button, Chip, Dialog, Row, TextField } from '@/components/ui';
 import { addTag, tagProblem } from '@/services/history';
 import { useTranslation } from '@/services/i18n';
-import { useSettings } from '@/services/settings';
-import type { Tag } from '@/types/history';
+import type { HistoryRow, Tag } from '@/types/history';
 
 interface TagDialogProps {
-  entryId: string;
+  row: HistoryRow;
   /** The tags in use, offered to pick from. */
   tags: Tag[];
   onClose: () => void;
 }
 
-export function TagDialog({ entryId, tags, onClose }: TagDialogProps): ReactElement {
+/** The swatch that the fewest tags have. They are taken from the far end, away from the stars' amber. */
+function nextColor(tags: Tag[]): string {
+  const uses = (swatch: string): number => tags.filter(({ color }) => color === swatch).length;
+  return Object.values<string>(swatches).reduceRight((a, b) => (uses(b) < uses(a) ? b : a));
+}
+
+export function TagDialog({ row, tags, onClose }: TagDialogProps): ReactElement {
   const { t } = useTranslation();
-  const color = useSettings((settings) => settings.accentColor);
+  const offered = tags.filter((tag) => !row.tags.some(({ name }) => name === tag.name));
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
 
   function add(name: string): void {
     const problem = tagProblem(name);
     if (problem) return setError(t(`history.tag.${problem}`));
-    addTag(entryId, name, color).then(onClose, () => setError(t('history.notChanged')));
+    addTag(row.id, name, nextColor(tags)).then(onClose, () => setError(t('history.notChanged')));
   }
 
   return (
@@ -35,7 +41,7 @@ export function TagDialog({ entryId, tags, onClose }: TagDialogProps): ReactElem
           <Button label={t('common.cancel')} onPress={onClose} />
           <Button
             variant="primary"
-            label={t('history.tag.add')}
+            label={t('history.tag.save')}
             testID="save-tag"
             onPress={() => add(typed)}
           />
@@ -55,11 +61,13 @@ export function TagDialog({ entryId, tags, onClose }: TagDialogProps): ReactElem
         }}
         onSubmitEditing={() => add(typed)}
       />
-      <Row $wrap $gap="sm">
-        {tags.map(({ name }) => (
-          <Chip key={name} icon="tag-outline" label={name} onPress={() => add(name)} />
-        ))}
-      </Row>
+      {offered.length > 0 && (
+        <Row $wrap $gap="sm">
+          {offered.map(({ name, color }) => (
+            <Chip key={name} icon="tag" iconColor={color} label={name} onPress={() => add(name)} />
+          ))}
+        </Row>
+      )}
     </Dialog>
   );
 }

@@ -6,11 +6,20 @@ export function reportFailedChange(): void {
   notify(i18n.t('history.notChanged'), { kind: 'error' });
 }
 
-export function deleteWithUndo(id: string): Promise<void> {
-  return deleteEntry(id).then((undo) => {
-    const onPress = (): void => void undo().catch(reportFailedChange);
-    notify(i18n.t('history.deleted'), {
-      action: { label: i18n.t('common.undo'), testID: 'undo', onPress },
-    });
-  }, reportFailedChange);
+/** Resolves to whether the entry went. Either way, a notice says so. */
+export async function deleteWithUndo(id: string): Promise<boolean> {
+  const restore = await deleteEntry(id).catch(reportFailedChange);
+  if (!restore) return false;
+  function undo(): void {
+    restore?.().catch(() =>
+      notify(i18n.t('history.notRestored'), {
+        kind: 'error',
+        action: { label: i18n.t('common.retry'), onPress: undo },
+      }),
+    );
+  }
+  notify(i18n.t('history.deleted'), {
+    action: { label: i18n.t('common.undo'), testID: 'undo', onPress: undo },
+  });
+  return true;
 }

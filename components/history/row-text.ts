@@ -1,9 +1,21 @@
 import type { HistoryRow } from '@/types/history';
 import { localizeExpression } from '@/utils/expression';
-import { ELLIPSIS, formatDigits, formatNumber, MINUS, type NumberStyle } from '@/utils/format';
+import {
+  ELLIPSIS,
+  formatDigits,
+  formatNumber,
+  MARKS,
+  MINUS,
+  spell,
+  type NumberStyle,
+  type SpokenWords,
+} from '@/utils/format';
 
-const LONGEST_RESULT = 40;
-const LONGEST_EXPRESSION = 80;
+/** With its sign and grouping, one line of a small phone. */
+const LONGEST_NUMBER = 20;
+const CUT_NUMBER = 18;
+const LONGEST_TEXT = 120;
+const SPOKEN_START = 10;
 
 const cut = (text: string, length: number): string =>
   text.length > length ? text.slice(0, length) + ELLIPSIS : text;
@@ -12,21 +24,45 @@ export function expressionText(
   { expressionPreview, form }: HistoryRow,
   { locale }: NumberStyle,
 ): string {
-  const text = cut(expressionPreview, LONGEST_EXPRESSION);
+  const text = cut(expressionPreview, LONGEST_TEXT);
   return form === 'text' ? text : localizeExpression(text, locale);
 }
 
-export const isResultCut = (row: HistoryRow): boolean => row.resultPreview.length > LONGEST_RESULT;
+/** An exact result that its row shows only the start of. */
+export const isLongNumber = ({ form, resultPreview }: HistoryRow): boolean =>
+  (form === 'integer' || form === 'fraction') && resultPreview.length > LONGEST_NUMBER;
 
-/** The start of the result, grouped only where the groups are known to fall. */
+/** The start of a long number. Whole digits are grouped only if it is known where they end. */
+function startOf({ resultPreview, form, digitCount }: HistoryRow, style: NumberStyle): string {
+  const [, sign, whole, mark, rest] = /^(-?)(\d+)([./]?)(\d*)/.exec(resultPreview) ?? [];
+  const head = whole.slice(0, CUT_NUMBER);
+  const length = form === 'integer' ? digitCount : whole.length;
+  const groupDigits = style.groupDigits && (form === 'integer' || mark !== '');
+  const digits = formatDigits(head, { ...style, groupDigits }, length - head.length);
+  const room = CUT_NUMBER - whole.length - 1;
+  const tail = room > 0 ? mark.replace('.', MARKS[style.locale].decimal) + rest.slice(0, room) : '';
+  return (sign && MINUS) + digits + tail + ELLIPSIS;
+}
+
+const numberText = (row: HistoryRow, style: NumberStyle): string =>
+  row.resultPreview.length > LONGEST_NUMBER
+    ? startOf(row, style)
+    : formatNumber(row.resultPreview, style);
+
 export function resultText(row: HistoryRow, style: NumberStyle): string {
-  const text = cut(row.resultPreview, LONGEST_RESULT);
-  if (row.form === 'text') return text;
-  if (row.form === 'integer' && isResultCut(row)) {
-    const digits = text.replace(/\D/g, '');
-    const sign = text.startsWith('-') ? MINUS : '';
-    return `= ${sign}${formatDigits(digits, style, row.digitCount - digits.length)}${ELLIPSIS}`;
+  if (row.form === 'text') return cut(row.resultPreview, LONGEST_TEXT);
+  return `${row.form === 'approximation' ? '≈' : '='} ${numberText(row, style)}`;
+}
+
+/** The result for a screen reader: a long one by its count and first digits. */
+export function spokenResult(row: HistoryRow, style: NumberStyle, words: SpokenWords): string {
+  if (row.form === 'text') return resultText(row, style);
+  if (!isLongNumber(row)) {
+    const about = row.form === 'approximation' ? `${words.about} ` : '';
+    return about + numberText(row, style).replace('/', ` ${words.over} `);
   }
-  const groupDigits = style.groupDigits && (!isResultCut(row) || text.includes('.'));
-  return `${row.form === 'approximation' ? '≈' : '='} ${formatNumber(text, { ...style, groupDigits })}`;
+  const start = spell(row.resultPreview.slice(0, SPOKEN_START))
+    .replace('-', words.minus)
+    .replace('/', words.over);
+  return words.long(row.digitCount, start);
 }

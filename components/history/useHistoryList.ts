@@ -1,18 +1,28 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { listEntries, listTags, onHistoryChange, type HistoryFilter } from '@/services/history';
+import {
+  findInside,
+  listEntries,
+  listTags,
+  onHistoryChange,
+  type HistoryFilter,
+} from '@/services/history';
 import { useLocale } from '@/services/settings';
 import type { HistoryRow, Tag } from '@/types/history';
 
-interface Loaded {
-  /** Absent until the first read ends. */
-  rows?: HistoryRow[];
+interface Listing {
+  /** `searching`: the rows are in, and long entries are still being read for `inside`. */
+  state: 'opening' | 'searching' | 'ready' | 'failed';
+  /** The filter that gave these rows. */
+  source: HistoryFilter;
+  rows: HistoryRow[];
+  /** Matches in the part of a long entry that its row does not show. */
+  inside: HistoryRow[];
   tags: Tag[];
-  failed?: boolean;
 }
 
-interface HistoryList extends Loaded {
+export interface HistoryList extends Listing {
   filter: HistoryFilter;
   setFilter: (filter: HistoryFilter) => void;
   loadMore: () => void;
@@ -20,38 +30,60 @@ interface HistoryList extends Loaded {
 }
 
 const FIRST_ROWS = 50;
+const NOTHING: Listing = { state: 'opening', source: {}, rows: [], inside: [], tags: [] };
 
 /** The filtered rows, kept up to date while the screen is in view. */
 export function useHistoryList(): HistoryList {
   const focused = useIsFocused();
   const locale = useLocale();
-  const [query, setQuery] = useState({ filter: {} as HistoryFilter, limit: FIRST_ROWS });
-  const [loaded, setLoaded] = useState<Loaded>({ tags: [] });
+  const [query, setQuery] = useState({ filter: NOTHING.source, limit: FIRST_ROWS });
+  const [listing, setListing] = useState(NOTHING);
 
   useEffect(() => {
     if (!focused) return;
-    let current = true;
-    function load(): void {
-      Promise.all([listEntries({ ...query.filter, locale }, query.limit), listTags()]).then(
-        ([rows, tags]) => current && setLoaded({ rows, tags }),
-        () => current && setLoaded({ tags: [], failed: true }),
-      );
+    const { filter: source, limit } = query;
+    let reading: AbortController | undefined;
+
+    async function read(signal: AbortSignal): Promise<void> {
+      const filter = { ...source, locale };
+      const [rows, tags] = await Promise.all([listEntries(filter, limit), listTags()]);
+      if (signal.aborted) return;
+      function onLong(): void {
+        if (signal.aborted) return;
+        // After an edit, the same search's earlier finds stay in view until it ends.
+        setListing((last) => {
+          const inside = last.source === source ? last.inside : [];
+          return { state: 'searching', source, rows, inside, tags };
+        });
+      }
+      const inside = rows.length < limit ? await findInside(filter, { signal, onLong }) : [];
+      if (!signal.aborted) setListing({ state: 'ready', source, rows, inside, tags });
     }
-    load();
-    const unsubscribe = onHistoryChange(load);
+
+    function refresh(): void {
+      reading?.abort();
+      const { signal } = (reading = new AbortController());
+      read(signal).catch(() => signal.aborted || setListing({ ...NOTHING, state: 'failed' }));
+    }
+
+    refresh();
+    const unsubscribe = onHistoryChange(refresh);
     return () => {
-      current = false;
+      reading?.abort();
       unsubscribe();
     };
   }, [focused, locale, query]);
 
   return {
-    ...loaded,
+    ...listing,
     filter: query.filter,
     setFilter: (filter) => setQuery({ filter, limit: FIRST_ROWS }),
     loadMore() {
-      if (loaded.rows?.length === query.limit) setQuery({ ...query, limit: query.limit * 2 });
+      if (listing.rows.length === query.limit) setQuery({ ...query, limit: query.limit * 2 });
     },
     retry: () => setQuery({ ...query }),
   };
 }
+
+export const isFiltering = ({ starred, tag, text }: HistoryFilter): boolean =>
+  Boolean(starred || tag || text);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen, Sheet, ToggleRow } from '@/components/ui';
+import { Rule, Screen, Sheet, ToggleRow } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import { updateSettings, useSettings } from '@/services/settings';
 
@@ -8,6 +8,7 @@ import { AccentSetting } from './AccentSetting';
 import { ChoiceSetting } from './ChoiceSetting';
 import { ClearHistory } from './ClearHistory';
 import { CountSetting } from './CountSetting';
+import { CrashReporting } from './CrashReporting';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +31,11 @@ export function SettingsScreen(): ReactElement {
         <CountSetting name="decimalPlaces" />
         <CountSetting name="maxDigits" />
       </Sheet>
-      <ClearHistory />
+      <Sheet title={t('settings.data')}>
+        <CrashReporting />
+        <Rule />
+        <ClearHistory />
+      </Sheet>
     </Screen>
   );
 }

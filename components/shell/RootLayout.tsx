@@ -7,22 +7,18 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { EngineHost } from '@/components/engine/EngineHost';
 import { ThemeProvider, useTheme } from '@/components/theme';
 import { useAppFonts } from '@/components/theme/useAppFonts';
-import { NotificationHost, notify } from '@/components/ui';
+import { NotificationHost } from '@/components/ui';
 import { useWidget } from '@/components/widget/useWidget';
+import { startCrashReporting } from '@/services/crash';
 import { i18n } from '@/services/i18n';
 import { loadSettings, useLocale, useSettings } from '@/services/settings';
 
+import { useSaveFailureNotice } from './useSaveFailureNotice';
 import { useSystemChrome } from './useSystemChrome';
 
 void SplashScreen.preventAutoHideAsync();
 void loadSettings();
-
-function useFailedSaveNotice(): void {
-  const failedSaves = useSettings((settings) => settings.failedSaves);
-  useEffect(() => {
-    if (failedSaves > 0) notify(i18n.t('common.settingsNotSaved'), { kind: 'error' });
-  }, [failedSaves]);
-}
+startCrashReporting();
 
 function Navigation(): ReactElement {
   const { scheme, colors } = useTheme();
@@ -35,7 +31,7 @@ function Navigation(): ReactElement {
   }, [scheme, colors]);
 
   useSystemChrome();
-  useFailedSaveNotice();
+  useSaveFailureNotice();
   useWidget();
   useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
   useEffect(() => SplashScreen.hide(), []);

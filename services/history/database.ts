@@ -31,7 +31,8 @@ async function open(): Promise<SQLiteDatabase> {
   try {
     const database = await openDatabaseAsync('history.db');
     await migrate(database);
-    await database.execAsync('PRAGMA foreign_keys = ON');
+    // Without secure_delete, a deleted entry stays readable in the file until its space is reused.
+    await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = FAST');
     return database;
   } catch (cause) {
     throw new HistoryUnavailable('The history database did not open', { cause });

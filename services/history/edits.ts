@@ -9,7 +9,7 @@ type Columns = Record<string, string | number | null>;
 const LONGEST_TAG = 24;
 const SEQ = '(SELECT seq FROM entries WHERE id = ?)';
 
-const tidyTag = (name: string): string => name.trim().normalize('NFC');
+const tidyTag = (name: string): string => name.trim().replace(/\s+/g, ' ').normalize('NFC');
 
 export function tagProblem(name: string): TagProblem | undefined {
   const { length } = Array.from(tidyTag(name));
@@ -50,10 +50,15 @@ export function removeTag(id: string, name: string): Promise<void> {
   return writeHistory(async (database) => {
     await database.runAsync(`DELETE FROM entry_tags WHERE entry = ${SEQ} AND tag = ?`, [
       id,
-      tagKey(name),
+      tagKey(tidyTag(name)),
     ]);
     await dropUnusedTags(database);
   });
+}
+
+/** Deletes every entry and tag. */
+export function clearHistory(): Promise<void> {
+  return writeHistory((database) => database.execAsync('DELETE FROM entries; DELETE FROM tags'));
 }
 
 /** An entry's rows in each table, parents first. */

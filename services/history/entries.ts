@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { chainOf } from '@/services/engine/recipes';
 import type { HistoryEntry, HistoryRow } from '@/types/history';
 import type { AngleUnit, Recipe } from '@/types/value';
-import { ELLIPSIS } from '@/utils/format';
 
 import { readHistory, writeHistory } from './database';
+import { preview } from './schema';
 
 export type NewEntry = Omit<
   HistoryEntry,
@@ -22,8 +22,6 @@ export type StoredRow = Omit<HistoryRow, 'starred' | 'truncated' | 'tags' | 'ang
 
 type Step = Omit<Recipe, 'ans'>;
 
-const PREVIEW_LENGTH = 200;
-
 /** Selects a StoredRow from `entries`. */
 export const ROW_COLUMNS = `
   id, kind, created_at AS createdAt, duration_ms AS durationMs, starred,
@@ -31,6 +29,9 @@ export const ROW_COLUMNS = `
   form, digit_count AS digitCount, truncated, angle,
   (SELECT json_group_array(json_object('name', name, 'color', color))
    FROM entry_tags JOIN tags ON key = tag WHERE entry_tags.entry = seq) AS tags`;
+
+/** CROSS makes SQLite test the small row before it looks up the texts. */
+export const WITH_TEXTS = 'entries CROSS JOIN entry_texts ON entry_texts.entry = seq';
 
 export function toRow({ starred, truncated, tags, angle, ...rest }: StoredRow): HistoryRow {
   return {
@@ -40,10 +41,6 @@ export function toRow({ starred, truncated, tags, angle, ...rest }: StoredRow): 
     tags: JSON.parse(tags),
     angle: angle ?? undefined,
   };
-}
-
-function preview(text: string): string {
-  return text.length > PREVIEW_LENGTH ? text.slice(0, PREVIEW_LENGTH) + ELLIPSIS : text;
 }
 
 /** Oldest first. A flat list keeps a long run of `ans` within JSON's nesting limits. */
@@ -91,7 +88,7 @@ export async function loadEntry(id: string): Promise<HistoryEntry | undefined> {
   const stored = await readHistory((database) =>
     database.getFirstAsync<StoredRow & Record<'expression' | 'ans' | 'result', string>>(
       `SELECT ${ROW_COLUMNS}, expression, ans, result
-       FROM entries JOIN entry_texts ON entry_texts.entry = seq WHERE id = ?`,
+       FROM ${WITH_TEXTS} WHERE id = ?`,
       [id],
     ),
   );

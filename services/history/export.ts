@@ -1,46 +1,27 @@
 import Papa from 'papaparse';
 
 import type { TextFile } from '@/services/device/text-file';
-import type { HistoryRow } from '@/types/history';
-import { ELLIPSIS } from '@/utils/format';
 
-import { loadEntry } from './entries';
-import { listEntries } from './queries';
+import { wholeEntries, type WholeEntry } from './queries';
 
 export type ExportFormat = 'csv' | 'json';
-type Whole = HistoryRow & { expression: string; resultDecimal: string };
 
-const PAGE_ROWS = 250;
 const COLUMNS = ['id', 'createdAt', 'expression', 'result', 'tags', 'starred'];
+/** Without it, Excel reads the file in a legacy encoding and garbles × and è. */
+const BYTE_ORDER_MARK = '\uFEFF';
 /** What a spreadsheet would run. A plain negative number is only a number. */
 const FORMULA = /^(?!-\d+(?:\.\d+)?$)[=+\-@\t\r]/;
+/** What it would turn into a date or a time, such as 1/3, 10-2 or 6:2. */
+const DATE = /^\d{1,4}(?: ?[-/:] ?\d{1,4}){1,2}$/;
+const KEPT_AS_TEXT = new RegExp(`${FORMULA.source}|${DATE.source}`);
 
-/** Every entry, newest first, in batches that are never empty and hold one long text at most. */
-async function* batches(): AsyncGenerator<Whole[]> {
-  let rows = await listEntries({}, PAGE_ROWS);
-  while (rows.length > 0) {
-    let batch: Whole[] = [];
-    for (const row of rows) {
-      const { expressionPreview: expression, resultPreview: resultDecimal } = row;
-      if (expression.endsWith(ELLIPSIS) || resultDecimal.endsWith(ELLIPSIS)) {
-        const entry = await loadEntry(row.id);
-        if (!entry) continue;
-        yield [...batch, entry];
-        batch = [];
-      } else batch.push({ ...row, expression, resultDecimal });
-    }
-    if (batch.length > 0) yield batch;
-    rows = await listEntries({ before: rows[rows.length - 1].position }, PAGE_ROWS);
-  }
-}
-
-const tagNames = ({ tags }: Whole): string[] => tags.map(({ name }) => name);
+const tagNames = ({ tags }: WholeEntry): string[] => tags.map(({ name }) => name);
 const csvLines = (rows: unknown[][]): string =>
-  `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+  `${Papa.unparse(rows, { escapeFormulae: KEPT_AS_TEXT })}\r\n`;
 
 async function* csv(): AsyncGenerator<string> {
-  yield csvLines([COLUMNS]);
-  for await (const batch of batches()) {
+  yield BYTE_ORDER_MARK + csvLines([COLUMNS]);
+  for await (const batch of wholeEntries()) {
     yield csvLines(
       batch.map((entry) => [
         entry.id,
@@ -54,36 +35,24 @@ async function* csv(): AsyncGenerator<string> {
   }
 }
 
-function jsonEntry(entry: Whole): string {
-  const {
-    id,
-    expression,
-    resultDecimal,
-    digitCount,
-    truncated,
-    kind,
-    starred,
-    createdAt,
-    durationMs,
-  } = entry;
-  return JSON.stringify({
-    id,
-    expression,
-    resultDecimal,
-    digitCount,
-    truncated,
-    kind,
+const jsonEntry = (entry: WholeEntry): string =>
+  JSON.stringify({
+    id: entry.id,
+    expression: entry.expression,
+    resultDecimal: entry.resultDecimal,
+    digitCount: entry.digitCount,
+    truncated: entry.truncated,
+    kind: entry.kind,
     tags: tagNames(entry),
-    starred,
-    createdAt,
-    durationMs,
+    starred: entry.starred,
+    createdAt: entry.createdAt,
+    durationMs: entry.durationMs,
   });
-}
 
 async function* json(): AsyncGenerator<string> {
   let separator = '\n';
   yield '[';
-  for await (const batch of batches()) {
+  for await (const batch of wholeEntries()) {
     yield separator + batch.map(jsonEntry).join(',\n');
     separator = ',\n';
   }

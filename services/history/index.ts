@@ -1,7 +1,6 @@
-export { clearHistory } from './clear';
 export { onHistoryChange } from './database';
+export { addTag, clearHistory, deleteEntry, removeTag, setStarred, tagProblem } from './edits';
 export { loadEntry } from './entries';
-export { onSaveFailure, saveText, saveValue } from './save';
-export { addTag, deleteEntry, removeTag, setStarred, tagProblem, type TagProblem } from './edits';
 export { exportHistory, type ExportFormat } from './export';
-export { listEntries, listTags, type HistoryFilter } from './queries';
+export { findInside, listEntries, listTags, type HistoryFilter } from './queries';
+export { onSaveFailure, saveText, saveValue } from './save';

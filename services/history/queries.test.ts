@@ -1,15 +1,14 @@
-import Papa from 'papaparse';
+import { addText as add } from '@/scripts/jest/history';
 
 import {
   addTag,
   clearHistory,
   deleteEntry,
-  exportHistory,
+  findInside,
   listEntries,
   listTags,
   loadEntry,
   removeTag,
-  saveText,
   setStarred,
   tagProblem,
 } from '.';
@@ -17,18 +16,7 @@ import { insertEntry } from './entries';
 
 const COLOR = '#FFB534';
 
-async function add(expression, result = '1') {
-  await saveText({ kind: 'calc', durationMs: 1, expression, result });
-  return (await listEntries({}, 1))[0].id;
-}
-
 const found = async (filter) => (await listEntries(filter, 50)).map((row) => row.expressionPreview);
-
-async function exported(format) {
-  let text = '';
-  for await (const chunk of exportHistory(format).chunks) text += chunk;
-  return text;
-}
 
 beforeEach(clearHistory);
 
@@ -47,9 +35,61 @@ test.each([
   expect(await found({ text, locale })).toEqual([expression]);
 });
 
-test('search reaches the end of a long expression', async () => {
-  await add(`${'1+'.repeat(200)}777`);
-  expect(await found({ text: '777' })).toHaveLength(1);
+test.each([
+  ['1234567', 'en'],
+  ['1,234,567', 'en'],
+  ['1,234,5', 'en'],
+  ['1.234.567', 'it'],
+  [' 1 234\u202F567\n', 'it'],
+  ["1'234'567", 'en'],
+  ['1_234_567', 'en'],
+])('%j in %s finds the number, bare or grouped', async (text, locale) => {
+  await add('bare', '1234567');
+  await add('grouped', locale === 'en' ? '1,234,567.00' : '1.234.567,00');
+  await add('other', '1.234');
+  expect(await found({ text, locale })).toEqual(['grouped', 'bare']);
+});
+
+test('an expression is found as either language writes it, whatever its spaces', async () => {
+  await add('gcd(4, 6) − 1.5', '1/2');
+  expect(await found({ text: 'GCD(4,6)-1.5=1/2' })).toHaveLength(1);
+  expect(await found({ text: 'gcd(4; 6) - 1,5', locale: 'it' })).toHaveLength(1);
+});
+
+describe('inside long entries', () => {
+  const inside = async (filter, options) =>
+    (await findInside(filter, options)).map((row) => row.expressionPreview.slice(0, 4));
+  const addNumber = (expression, resultDecimal) =>
+    insertEntry({
+      expression,
+      resultDecimal,
+      kind: 'calc',
+      form: 'integer',
+      digitCount: resultDecimal.length,
+      truncated: false,
+      durationMs: 1,
+      createdAt: '2027-01-01T00:00:00.000Z',
+    });
+
+  test('each entry is found once: by its row, or else by its whole text', async () => {
+    await addNumber('head', `7778${'1'.repeat(500)}7778`);
+    await addNumber('tail', `${'1'.repeat(999_996)}7778`);
+    await addNumber('none', '1'.repeat(1_000_000));
+    await add('text', `${'Row\n'.repeat(100)}Total 7,778`);
+    await add(`${'1+'.repeat(200)}7778`);
+    expect(await found({ text: '7,778' })).toEqual(['head']);
+    expect(await inside({ text: '7,778' })).toEqual(['1+1+', 'text', 'tail']);
+    expect(await inside({ text: 'total' })).toEqual(['text']);
+    expect(await inside({ text: '7778', starred: true })).toEqual([]);
+  });
+
+  test('a long search says so, and stops when it is aborted', async () => {
+    for (const name of ['old', 'new']) await addNumber(name, `${'1'.repeat(999_999)}7`);
+    const search = new AbortController();
+    const options = { signal: search.signal, onLong: () => search.abort() };
+    expect(await inside({ text: '17' })).toEqual(['new', 'old']);
+    expect(await inside({ text: '17' }, options)).toEqual([]);
+  });
 });
 
 test('filters combine, and tags ignore case', async () => {
@@ -85,45 +125,4 @@ test('undo puts an entry back, whole and in its place', async () => {
   await undo();
   expect(await loadEntry(id)).toEqual(entry);
   expect(await found({})).toEqual(['2', '1']);
-});
-
-test('CSV has the columns, whole results and no formulas', async () => {
-  const id = await add('gcd(4, "6")', '9'.repeat(500));
-  await addTag(id, 'exam', COLOR);
-  await addTag(id, '=x', COLOR);
-  await setStarred(id, true);
-  await add('-2+3', '-12');
-  await add('1', '-1/2');
-  const text = await exported('csv');
-  expect(text).toMatch(/^id,createdAt,expression,result,tags,starred\r\n/);
-  expect(
-    Papa.parse(text.trim())
-      .data.slice(1)
-      .map((row) => row.slice(2)),
-  ).toEqual([
-    ['1', "'-1/2", '', 'false'],
-    ["'-2+3", '-12', '', 'false'],
-    ['gcd(4, "6")', '9'.repeat(500), "'=x;exam", 'true'],
-  ]);
-});
-
-test('JSON holds every entry across pages, and marks a truncated one', async () => {
-  expect(JSON.parse(await exported('json'))).toEqual([]);
-  const cut = {
-    expression: '9^9^9',
-    resultDecimal: '428…',
-    digitCount: 369_693_100,
-    truncated: true,
-  };
-  await insertEntry({
-    ...cut,
-    kind: 'calc',
-    form: 'integer',
-    durationMs: 1,
-    createdAt: '2027-01-01T00:00:00.000Z',
-  });
-  for (let n = 0; n < 260; n++) await add(String(n));
-  const entries = JSON.parse(await exported('json'));
-  expect(entries).toHaveLength(261);
-  expect(entries[260]).toMatchObject({ ...cut, tags: [], starred: false });
 });

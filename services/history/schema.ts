@@ -1,3 +1,5 @@
+import { ELLIPSIS } from '@/utils/format';
+
 /**
  * Migration n takes a database from `user_version` n to n + 1. A released migration never
  * changes; docs/storage.md describes the result.
@@ -45,4 +47,11 @@ export const MIGRATIONS: readonly string[] = [
 /** A tag's identity. SQLite's NOCASE folds only ASCII, and would keep È apart from è. */
 export function tagKey(name: string): string {
   return name.toUpperCase().toLowerCase().normalize('NFC');
+}
+
+const PREVIEW_LENGTH = 200;
+
+/** What `entries` keeps of a text. */
+export function preview(text: string): string {
+  return text.length > PREVIEW_LENGTH ? text.slice(0, PREVIEW_LENGTH) + ELLIPSIS : text;
 }

@@ -43,5 +43,6 @@ i18n.services.formatter?.add('grouped', (count: number, locale) =>
 );
 
 export { useTranslation } from 'react-i18next';
+export { formatDateTime } from './date-time';
 export type { Translation } from './translation';
 export { useFailureText } from './useFailureText';

@@ -1,7 +1,11 @@
 export const history = {
   search: 'Search history',
+  clearSearch: 'Clear the search',
+  inside: 'Found inside long entries',
+  searching: 'Searching inside long entries…',
+  starredEntry: 'Starred',
   starred: 'Starred',
-  tagFilter: 'Tag: {{name}}',
+  tagNamed: 'Tag: {{name}}',
   edit: 'Edit tags and stars',
   done: 'Done',
   open: 'Opens this calculation',
@@ -16,11 +20,27 @@ export const history = {
     action: 'Open the Calculator',
   },
   noMatch: { title: 'No matches', action: 'Clear filters' },
-  unavailable:
-    'History could not be opened. If the app is open in another tab, close that one and reload this one.',
+  unavailable: {
+    title: 'History could not be opened',
+    browser:
+      'If the app is open in another tab, close that one and reload this one. The Calculator still works.',
+    phone: 'Storage may be full. Free some space and try again. The Calculator still works.',
+    reload: 'Reload',
+  },
+  notOpened: 'This entry could not be read. Try again.',
+  notRestored: 'The entry could not be put back. Storage may be full.',
+  kind: {
+    calc: 'Calculation',
+    sequence: 'Sequence',
+    numberTheory: 'Number theory',
+    matrix: 'Matrix',
+    finance: 'Finance',
+    conversion: 'Conversion',
+  },
   notChanged: 'The change could not be saved. Storage may be full. Your entries are as they were.',
   tag: {
     add: 'Add tag',
+    save: 'Add',
     addTo: 'Add tag to {{expression}}',
     name: 'Tag name',
     remove: 'Remove tag {{name}}',

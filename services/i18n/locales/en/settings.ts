@@ -27,6 +27,16 @@ export const settings = {
     hint: 'From {{min}} to {{max}}. The Calculator asks before it computes a longer result.',
   },
   outOfRange: 'Type a whole number from {{min}} to {{max}}. The setting is still {{value}}.',
+  data: 'Your data',
+  crash: {
+    label: 'Crash reporting',
+    hint: 'Keeps the last crash report on this device, for you to share if you wish. It holds no expressions, results or keys, and nothing is sent.',
+    none: 'No crash has been recorded.',
+    last: 'Last crash: {{time}}',
+    share: 'Share crash report',
+    shareFailed: 'The report could not be shared. Free some space and try again.',
+    notDeleted: 'The crash report could not be deleted. Turn the switch on and off to try again.',
+  },
   clear: {
     action: 'Clear history',
     title: 'Clear all history?',

@@ -3,8 +3,12 @@ import type { history as english } from '../en/history';
 
 export const history: Translation<typeof english> = {
   search: 'Cerca nella cronologia',
+  clearSearch: 'Cancella la ricerca',
+  inside: 'Trovato nelle voci lunghe',
+  searching: 'Ricerca nelle voci lunghe…',
+  starredEntry: 'Tra i preferiti',
   starred: 'Preferiti',
-  tagFilter: 'Etichetta: {{name}}',
+  tagNamed: 'Etichetta: {{name}}',
   edit: 'Modifica etichette e preferiti',
   done: 'Fine',
   open: 'Apre questo calcolo',
@@ -19,12 +23,29 @@ export const history: Translation<typeof english> = {
     action: 'Apri la Calcolatrice',
   },
   noMatch: { title: 'Nessun risultato', action: 'Rimuovi i filtri' },
-  unavailable:
-    'Impossibile aprire la cronologia. Se l’app è aperta in un’altra scheda, chiudila e ricarica questa.',
+  unavailable: {
+    title: 'Impossibile aprire la cronologia',
+    browser:
+      'Se l’app è aperta in un’altra scheda, chiudila e ricarica questa. La Calcolatrice funziona comunque.',
+    phone:
+      'Lo spazio potrebbe essere esaurito. Liberane un po’ e riprova. La Calcolatrice funziona comunque.',
+    reload: 'Ricarica',
+  },
+  notOpened: 'Impossibile leggere questa voce. Riprova.',
+  notRestored: 'Impossibile ripristinare la voce. Lo spazio potrebbe essere esaurito.',
+  kind: {
+    calc: 'Calcolo',
+    sequence: 'Successione',
+    numberTheory: 'Teoria dei numeri',
+    matrix: 'Matrice',
+    finance: 'Finanza',
+    conversion: 'Conversione',
+  },
   notChanged:
     'Impossibile salvare la modifica. Lo spazio potrebbe essere esaurito. Le voci sono rimaste com’erano.',
   tag: {
     add: 'Aggiungi etichetta',
+    save: 'Aggiungi',
     addTo: 'Aggiungi etichetta a {{expression}}',
     name: 'Nome dell’etichetta',
     remove: 'Rimuovi l’etichetta {{name}}',

@@ -30,6 +30,16 @@ export const settings: Translation<typeof english> = {
     hint: 'Da {{min}} a {{max}}. Per un risultato più lungo la Calcolatrice chiede conferma.',
   },
   outOfRange: 'Scrivi un numero intero da {{min}} a {{max}}. Il valore resta {{value}}.',
+  data: 'I tuoi dati',
+  crash: {
+    label: 'Segnalazione degli arresti anomali',
+    hint: 'Conserva su questo dispositivo il rapporto dell’ultimo arresto anomalo, che puoi condividere se vuoi. Non contiene espressioni, risultati o chiavi e non viene inviato nulla.',
+    none: 'Nessun arresto anomalo registrato.',
+    last: 'Ultimo arresto anomalo: {{time}}',
+    share: 'Condividi il rapporto',
+    shareFailed: 'Impossibile condividere il rapporto. Libera un po’ di spazio e riprova.',
+    notDeleted: 'Impossibile eliminare il rapporto. Per riprovare, attiva e disattiva l’opzione.',
+  },
   clear: {
     action: 'Cancella la cronologia',
     title: 'Cancellare tutta la cronologia?',
