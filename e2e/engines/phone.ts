@@ -27,6 +27,7 @@ export function startPhone(browser: Browser, workerPrelude = '') {
   let scripts: string[] = [];
   let mounted: Page | undefined;
   let running = true;
+  let listening = true;
 
   function count(direction: 'sent' | 'received', frame: string) {
     traffic[direction] += frame.length;
@@ -47,7 +48,7 @@ export function startPhone(browser: Browser, workerPrelude = '') {
   async function carryFrames() {
     for (; running; await sleep(2)) {
       const page = link.page();
-      if (!page) continue;
+      if (!page || (!listening && scripts.length === 0)) continue;
       if (page !== mounted) await mount((mounted = page));
       const script = `${scripts.splice(0).join('')} return outbox.splice(0);`;
       for (const frame of await browser.run<string[]>(script)) {
@@ -61,6 +62,11 @@ export function startPhone(browser: Browser, workerPrelude = '') {
   return {
     startJob: createClient(link),
     traffic,
+    /** Stops polling the page for a while, since polling alone keeps part of a core busy. */
+    async withoutPolling<T>(measure: () => Promise<T>) {
+      listening = false;
+      return measure().finally(() => (listening = true));
+    },
     workersStarted: () => browser.run<number>('return workersStarted'),
     killPage: () => link.page()?.died(),
     /** Ends the nth live worker as a crash would. */
