@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { TextFile } from './text-file';
@@ -11,6 +11,12 @@ export async function shareFile({ name, mimeType, chunks }: TextFile): Promise<v
   folder.create();
   const file = new File(folder, name);
   file.create();
-  for await (const chunk of chunks) file.write(chunk, { append: true });
+  // On iOS a handle reports a full disk as an error, where `write` raises an Objective-C exception.
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for await (const chunk of chunks) handle.writeBytes(new TextEncoder().encode(chunk));
+  } finally {
+    handle.close();
+  }
   await shareAsync(file.uri, { mimeType });
 }

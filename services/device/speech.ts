@@ -8,8 +8,6 @@ export interface Reading {
   stop(): void;
 }
 
-const VOICES: Record<Locale, string> = { en: 'en-US', it: 'it-IT' };
-
 let current: Reading | undefined;
 
 /** Reads phrases one after another, asking for each only when it is due. Stops any other reading. */
@@ -31,7 +29,10 @@ export function readAloud(phrases: AsyncIterable<string>, locale: Locale): Readi
       await new Promise<void>((resolve, reject) => {
         endPhrase = resolve;
         Speech.speak(phrase, {
-          language: VOICES[locale],
+          // With no region: Android's side takes "it-IT" for an unknown language, and ignores it.
+          language: locale,
+          // The app's own audio session is muted by the iPhone's silent switch.
+          useApplicationAudioSession: false,
           onDone: resolve,
           onStopped: stop,
           onError: reject,
