@@ -40,6 +40,14 @@ test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
   },
 );
 
+test('unmounting the WebView posts nothing to it', () => {
+  render(<EngineHost />);
+  loadPage();
+  mockPost.mockClear();
+  act(() => webView().onRenderProcessGone());
+  expect(mockPost).not.toHaveBeenCalled();
+});
+
 test('the WebView loads its own page and no other', () => {
   render(<EngineHost />);
   const { source, onShouldStartLoadWithRequest: allows } = webView();

@@ -37,7 +37,8 @@ export function EngineHost(): ReactElement {
       {page && (
         <WebView
           key={page.key}
-          ref={(view) => page.attach((frame) => view?.postMessage(frame))}
+          // React would call a returned function on unmount, and so post an empty frame.
+          ref={(view) => void page.attach((frame) => view?.postMessage(frame))}
           source={SOURCE}
           originWhitelist={EVERY_ORIGIN}
           onShouldStartLoadWithRequest={isOwnPage}
