@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
+import { DeviceEventEmitter, TextInput } from 'react-native';
 
 import { ThemeProvider } from '@/components/theme';
 import { clear, useCalculator } from '@/services/calculator';
@@ -39,6 +40,27 @@ test('the system keyboard stays down until it is asked for', () => {
   expect(field()).toHaveProp('showSoftInputOnFocus', false);
   fireEvent.press(screen.getByLabelText('Show the system keyboard'));
   expect(field()).toHaveProp('showSoftInputOnFocus', true);
+});
+
+test('the system keyboard replaces the keypad until it has come up and gone down', () => {
+  const emit = (event) => act(() => DeviceEventEmitter.emit(event, { endCoordinates: {} }));
+  fireEvent.press(screen.getByLabelText('Show the system keyboard'));
+  emit('keyboardDidHide');
+  expect(screen.queryByTestId('key-equals')).toBeNull();
+  emit('keyboardDidShow');
+  emit('keyboardDidHide');
+  expect(screen.getByTestId('key-equals')).toBeOnTheScreen();
+});
+
+test('an edit that is not taken is wiped from the native field', () => {
+  edit('=');
+  expect(TextInput.prototype.clear).toHaveBeenCalledTimes(1);
+  edit('7');
+  edit('7=');
+  const before = field().props.children.props.style;
+  edit('7=');
+  expect(field().props.children.props.style).not.toEqual(before);
+  expect(TextInput.prototype.clear).toHaveBeenCalledTimes(1);
 });
 
 test("a keyboard's = evaluates, and the field's late echoes do not move the cursor", () => {

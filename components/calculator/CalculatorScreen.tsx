@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, useTheme } from '@/components/theme';
 import { Screen } from '@/components/ui';
@@ -42,6 +42,8 @@ export function CalculatorScreen(): ReactElement {
 
   const landscape = width > height;
   const extended = landscape && width >= EXTENDED_FROM;
+  // A phone has no room for both keyboards and the result.
+  const keypadShown = !systemKeyboard || Platform.OS === 'web';
   const keypadBox = landscape
     ? {
         width: extended ? clamp(width / 2, keysSpan(8.6, size.key), 560) : keysSpan(6, size.key),
@@ -75,9 +77,11 @@ export function CalculatorScreen(): ReactElement {
           </ScrollView>
           <Toolbar systemKeyboard={systemKeyboard} onToggleKeyboard={toggleKeyboard} />
         </View>
-        <View style={[keypadBox, { borderColor: colors.line }]}>
-          <Keypad extended={extended} />
-        </View>
+        {keypadShown && (
+          <View style={[keypadBox, { borderColor: colors.line }]}>
+            <Keypad extended={extended} />
+          </View>
+        )}
       </View>
       <ConfirmLarge />
     </Screen>

@@ -44,8 +44,13 @@ export function ExpressionField({
 
   useEffect(() => {
     if (!systemKeyboard) return;
-    const subscription = Keyboard.addListener('keyboardDidHide', onKeyboardHidden);
-    return () => subscription.remove();
+    // The blur above can itself be reported as a hide, before the keyboard has come up.
+    let raised = false;
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => (raised = true)),
+      Keyboard.addListener('keyboardDidHide', () => raised && onKeyboardHidden()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [systemKeyboard, onKeyboardHidden]);
 
   const face = draft.text.length > LONGEST_LARGE ? type.number : type.numberLarge;

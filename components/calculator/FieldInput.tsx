@@ -1,7 +1,14 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Text, TextInput, type TextInputChangeEvent } from 'react-native';
 
-import { LONGEST_SHOWN, select, submit, textChanged, type Range } from '@/services/calculator';
+import {
+  LONGEST_SHOWN,
+  select,
+  submit,
+  textChanged,
+  useCalculator,
+  type Range,
+} from '@/services/calculator';
 
 import type { FieldInputProps } from './field-input';
 import { MarkedText } from './MarkedText';
@@ -26,12 +33,21 @@ export function FieldInput({
     changedAt.current = performance.now();
   }, [draft.text]);
 
+  // The native field keeps an edit that was not taken, such as "=", until its children change.
+  // So each refusal changes a style that draws nothing. An empty text has no style to change.
+  const [refusals, setRefusals] = useState(0);
+  useLayoutEffect(() => {
+    if (refusals > 0 && useCalculator.getState().draft.text === '') ref.current?.clear();
+  }, [refusals, ref]);
+
   function onChange({ nativeEvent }: TextInputChangeEvent): void {
     // Both platforms send the selection with a change, though the type leaves it out.
     const { text, selection } = nativeEvent as typeof nativeEvent & { selection: Range };
     changedAt.current = performance.now();
     if (text.length < MAX_LENGTH) textChanged(text, selection.end);
     else void completePaste(text.slice(draft.selection.start, selection.end));
+    const kept = useCalculator.getState().draft.text;
+    if (kept === draft.text && kept !== text) setRefusals((count) => count + 1);
   }
 
   return (
@@ -49,7 +65,7 @@ export function FieldInput({
       }}
       style={[textStyle, { maxHeight }]}
     >
-      <Text>
+      <Text style={{ textDecorationColor: refusals % 2 ? 'white' : 'black' }}>
         <MarkedText draft={draft} fault={fault} />
       </Text>
     </TextInput>
