@@ -39,8 +39,25 @@ export type ExpressionErrorCode =
   | 'tooMuchWork'
   | 'indexOutOfRange';
 
+export type MatrixErrorCode =
+  'dimensionMismatch' | 'singularMatrix' | 'entryTooLong' | 'severalEntries';
+
+export type FinanceErrorCode =
+  | 'amountOutOfRange'
+  | 'fractionOfCent'
+  | 'rateOutOfRange'
+  | 'compoundsOutOfRange'
+  | 'yearsOutOfRange'
+  | 'monthsOutOfRange'
+  | 'tooManyPlaces';
+
 export type ErrorCode =
-  EngineErrorCode | ArithmeticErrorCode | ExpressionErrorCode | CollatzErrorCode;
+  | EngineErrorCode
+  | ArithmeticErrorCode
+  | ExpressionErrorCode
+  | CollatzErrorCode
+  | MatrixErrorCode
+  | FinanceErrorCode;
 
 export interface Failure {
   code: ErrorCode;

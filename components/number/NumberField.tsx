@@ -20,17 +20,23 @@ const EXPRESSION_KEYBOARD = Platform.select({
   android: 'visible-password',
 } as const);
 
+/** What any input that takes an expression asks of the keyboard. */
+export const NUMBER_INPUT = {
+  keyboardType: EXPRESSION_KEYBOARD,
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
+
 /** A tool's input: a number, or an expression such as 2^127-1. A job reads its text. */
 export function NumberField({ error, digitsOnly, ...props }: NumberFieldProps): ReactElement {
   const failureText = useFailureText();
   return (
     <TextField
       mono
-      keyboardType={digitsOnly ? 'number-pad' : EXPRESSION_KEYBOARD}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      spellCheck={false}
+      {...NUMBER_INPUT}
+      {...(digitsOnly && { keyboardType: 'number-pad' })}
       {...props}
       error={typeof error === 'object' ? failureText(error) : error}
     />

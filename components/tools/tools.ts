@@ -16,4 +16,6 @@ export interface Tool {
 export const TOOLS: readonly Tool[] = [
   { id: 'rsa', href: '/tools/rsa', icon: 'key-outline', sample: 'n = p × q' },
   { id: 'collatz', href: '/tools/collatz', icon: 'chart-line-variant', sample: 'n → 3n + 1' },
+  { id: 'matrix', href: '/tools/matrix', icon: 'matrix', sample: 'A × A⁻¹ = I' },
+  { id: 'finance', href: '/tools/finance', icon: 'bank-outline', sample: 'P(1 + r/m)^mt' },
 ];

@@ -12,6 +12,7 @@ export { NotificationHost, notify } from './notify';
 export { NumberTable, type Heading } from './NumberTable';
 export { Overlay } from './Overlay';
 export { CoveredEdge, Page } from './Page';
+export { Reveal } from './Reveal';
 export { Screen } from './Screen';
 export { Segmented, type Option } from './Segmented';
 export { Select } from './Select';

@@ -2,8 +2,7 @@
 import { runInline, startJob } from '@/services/engine';
 import { currentLocale, updateSettings, useSettings } from '@/services/settings';
 import type { AngleUnit, Locale } from '@/types/value';
-import { CalcError } from '@/utils/errors';
-import { localizeExpression, parse } from '@/utils/expression';
+import { translateExpression } from '@/utils/expression';
 
 import { type Draft, draftOf, foldRanges, fullText } from './draft';
 import { refreshPreview } from './preview';
@@ -17,12 +16,8 @@ let shownPlaces: number | undefined;
 function translate(draft: Draft, from: Locale, to: Locale): Draft | undefined {
   if (!/[.,]/.test(fullText(draft))) return draft;
   if (foldRanges(draft).length > 0) return undefined;
-  try {
-    return draftOf(localizeExpression(parse(draft.text, from).expression, to));
-  } catch (error) {
-    if (error instanceof CalcError) return undefined;
-    throw error;
-  }
+  const text = translateExpression(draft.text, from, to);
+  return text === undefined ? undefined : draftOf(text);
 }
 
 /** Text that cannot be translated keeps its old marks, and the keypad keeps them with it. */

@@ -1,10 +1,11 @@
 import type { HistoryKind, SaveFailure } from '@/types/history';
 import type { ShownValue } from '@/types/value';
+import { ELLIPSIS } from '@/utils/format';
 
 import { HistoryUnavailable } from './database';
 import { insertEntry, type NewEntry } from './entries';
 import { createQueue } from './queue';
-import { storedResult } from './result-text';
+import { MAX_STORED_DIGITS, storedResult } from './result-text';
 import { createSignal } from './signal';
 
 interface Calculation {
@@ -45,11 +46,12 @@ export function saveText({
   result,
   ...calculation
 }: Calculation & { expression: string; result: string }): Promise<void> {
+  const truncated = result.length > MAX_STORED_DIGITS;
   return save(async () => ({
     ...calculation,
-    resultDecimal: result,
+    resultDecimal: truncated ? result.slice(0, MAX_STORED_DIGITS) + ELLIPSIS : result,
     form: 'text',
     digitCount: 0,
-    truncated: false,
+    truncated,
   }));
 }

@@ -8,3 +8,4 @@ export { parse } from './parser';
 export { FUNCTIONS, MAX_INPUT_LENGTH } from './syntax';
 export type { FunctionName, OperationName, ParsedExpression, SyntaxNode } from './syntax';
 export { localizeExpression } from './transcript';
+export { translateExpression } from './translate';

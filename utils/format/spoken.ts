@@ -50,6 +50,14 @@ export function sayValue(summary: ValueSummary, base: Base, words: SpokenWords):
   return `${sign}${above} ${words.over} ${below}, ${decimal}`;
 }
 
+/** A raw integer or fraction, such as `-3/4`, in a breath. */
+export function sayFraction(raw: string, words: SpokenWords): string {
+  return raw
+    .replace(/\d+/g, (head) => sayDigits({ count: head.length, head, tail: '' }, 10, words))
+    .replace(/^-/, `${words.minus} `)
+    .replace('/', ` ${words.over} `);
+}
+
 /** Raw text for reading aloud: signs and marks as words, and a pause after every five digits. */
 export function sayRaw(raw: string, words: SpokenWords): string {
   const marks: Record<string, string> = {

@@ -3,11 +3,15 @@ import type { JobType } from '@/types/jobs';
 import { calculatorHandlers } from './calculator';
 import { collatzHandlers } from './collatz';
 import type { Handlers } from './context';
+import { financeHandlers } from './finance';
+import { matrixHandlers } from './matrix';
 import { rsaHandlers } from './rsa';
 
 /** One handler for each job in types/jobs.ts, one file for each feature. */
 export const handlers: Handlers<JobType> = {
   ...calculatorHandlers,
   ...collatzHandlers,
+  ...financeHandlers,
+  ...matrixHandlers,
   ...rsaHandlers,
 };

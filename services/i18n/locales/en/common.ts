@@ -10,6 +10,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  compute: 'Compute',
   retry: 'Try again',
   undo: 'Undo',
   working: 'Working…',

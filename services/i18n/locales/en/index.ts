@@ -2,7 +2,9 @@ import { calculator } from './calculator';
 import { collatz } from './collatz';
 import { common } from './common';
 import { errors } from './errors';
+import { finance } from './finance';
 import { history } from './history';
+import { matrix } from './matrix';
 import { number } from './number';
 import { rsa } from './rsa';
 import { settings } from './settings';
@@ -15,7 +17,9 @@ export const en = {
   collatz,
   common,
   errors,
+  finance,
   history,
+  matrix,
   number,
   rsa,
   settings,

@@ -2,4 +2,6 @@ export const tools = {
   title: 'Tools',
   rsa: { name: 'RSA', summary: 'Make a key step by step, then try it' },
   collatz: { name: 'Collatz', summary: 'Follow 3n + 1 on its way down to 1' },
+  matrix: { name: 'Matrix', summary: 'Exact linear algebra, up to 8 × 8' },
+  finance: { name: 'Finance', summary: 'Compound interest and loans, to the cent' },
 };

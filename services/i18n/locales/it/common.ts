@@ -12,6 +12,7 @@ export const common: typeof english = {
   back: 'Indietro',
   cancel: 'Annulla',
   close: 'Chiudi',
+  compute: 'Calcola',
   retry: 'Riprova',
   undo: 'Ripristina',
   working: 'Calcolo in corso…',

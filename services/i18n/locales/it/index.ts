@@ -4,7 +4,9 @@ import { calculator } from './calculator';
 import { collatz } from './collatz';
 import { common } from './common';
 import { errors } from './errors';
+import { finance } from './finance';
 import { history } from './history';
+import { matrix } from './matrix';
 import { number } from './number';
 import { rsa } from './rsa';
 import { settings } from './settings';
@@ -17,7 +19,9 @@ export const it: Translation<typeof en> = {
   collatz,
   common,
   errors,
+  finance,
   history,
+  matrix,
   number,
   rsa,
   settings,

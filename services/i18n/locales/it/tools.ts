@@ -5,4 +5,6 @@ export const tools: Translation<typeof english> = {
   title: 'Strumenti',
   rsa: { name: 'RSA', summary: 'Crea una chiave passo per passo e provala' },
   collatz: { name: 'Collatz', summary: 'Segui 3n + 1 nella sua discesa verso 1' },
+  matrix: { name: 'Matrici', summary: 'Algebra lineare esatta, fino a 8 × 8' },
+  finance: { name: 'Finanza', summary: 'Interesse composto e prestiti, al centesimo' },
 };

@@ -1,0 +1,39 @@
+import { useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { Screen, Segmented } from '@/components/ui';
+import { useTranslation } from '@/services/i18n';
+
+import { FinanceForm } from './FinanceForm';
+import type { Tab, Texts } from './forms';
+
+const TABS: readonly Tab[] = ['compoundInterest', 'loan'];
+const BLANK: Texts = { principal: '', rate: '', compounds: '12', years: '', months: '' };
+
+export function FinanceScreen(): ReactElement {
+  const { t } = useTranslation();
+  const scroll = useRef<ScrollView>(null);
+  const [tab, setTab] = useState<Tab>('compoundInterest');
+  const [texts, setTexts] = useState({ compoundInterest: BLANK, loan: BLANK });
+  return (
+    <Screen title={t('tools.finance.name')} back="/tools" scrollRef={scroll}>
+      <Segmented
+        label={t('finance.calculation')}
+        options={TABS.map((value) => ({
+          value,
+          label: t(`finance.${value}.name`),
+          testID: `finance-tab-${value}`,
+        }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <FinanceForm
+        key={tab}
+        tab={tab}
+        texts={texts[tab]}
+        scrollRef={scroll}
+        onEdit={(change) => setTexts((all) => ({ ...all, [tab]: { ...all[tab], ...change } }))}
+      />
+    </Screen>
+  );
+}

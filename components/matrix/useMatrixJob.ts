@@ -1,0 +1,57 @@
+import { useCallback, useEffect } from 'react';
+
+import { typed, useCompute } from '@/components/engine';
+import { useSpokenValue } from '@/components/number';
+import { announce } from '@/services/device/announce';
+import { saveText } from '@/services/history';
+import { i18n } from '@/services/i18n';
+import { useLocale, useSettings } from '@/services/settings';
+import { operandNames } from '@/utils/matrix';
+
+import { focusCell } from './focus';
+import { followLocale, useMatrices, visibleCells } from './store';
+
+/** The job for what is typed, dropped as soon as that changes. `compute` is stable. */
+export function useMatrixJob(): {
+  job: ReturnType<typeof useCompute<'matrix'>>;
+  compute: () => void;
+} {
+  const job = useCompute('matrix');
+  const { start, reset, failure } = job;
+  const describe = useSpokenValue();
+  const locale = useLocale();
+  const isIdle = job.state === 'idle';
+
+  useEffect(() => followLocale(locale), [locale]);
+  useEffect(() => (isIdle ? undefined : useMatrices.subscribe(reset)), [isIdle, reset]);
+  useEffect(() => {
+    if (failure?.field) focusCell(failure.field);
+  }, [failure]);
+
+  const compute = useCallback(async () => {
+    const inputs = useMatrices.getState();
+    const { operation } = inputs;
+    const outcome = await start({
+      ...typed(''),
+      operation,
+      operands: operandNames(operation).map((name) => visibleCells(inputs[name])),
+      places: useSettings.getState().decimalPlaces,
+    });
+    if (outcome.state !== 'done') return;
+    const { output, ms } = outcome;
+    const name = i18n.t(`matrix.result.${operation}`);
+    announce(
+      'value' in output
+        ? describe(output.value.summary, name)
+        : i18n.t('matrix.ready', {
+            name,
+            rows: output.cells.length,
+            columns: output.cells[0].length,
+          }),
+    );
+    const { expression, text: result } = output;
+    await saveText({ kind: 'matrix', durationMs: ms, expression, result });
+  }, [describe, start]);
+
+  return { job, compute };
+}

@@ -1,0 +1,64 @@
+import type { TypedExpression } from '@/types/calculator-jobs';
+import type { Cells, MatrixJobs, MatrixOperation } from '@/types/matrix';
+import { CalcError } from '@/utils/errors';
+import * as Z from '@/utils/integer';
+import * as M from '@/utils/matrix';
+import * as Q from '@/utils/rational';
+
+import type { Handlers, JobContext } from './context';
+import { readSmall } from './small-fields';
+
+interface Operation {
+  apply(a: M.Matrix, b: M.Matrix): M.Matrix | Q.Rational;
+  /** How it is written, in either language. */
+  notation: string;
+}
+
+const OPERATIONS: Record<MatrixOperation, Operation> = {
+  add: { apply: M.add, notation: 'A + B' },
+  subtract: { apply: M.subtract, notation: 'A − B' },
+  multiply: { apply: M.multiply, notation: 'A × B' },
+  transpose: { apply: M.transpose, notation: 'A^T' },
+  determinant: { apply: M.determinant, notation: 'det A' },
+  inverse: { apply: M.inverse, notation: 'A^-1' },
+  rank: { apply: (a) => Q.fromInteger(Z.fromNumber(M.rank(a))), notation: 'rank A' },
+  rref: { apply: M.rref, notation: 'rref A' },
+};
+
+const rawCells = (matrix: M.Matrix): Cells => matrix.map((row) => row.map(Q.toString));
+
+function readEntry(context: JobContext<'matrix'>, typed: TypedExpression): Q.Rational {
+  const text = typed.text.trim();
+  if (text === '') return Q.ZERO;
+  // A spreadsheet's row. Its tabs would otherwise group digits, and join 100 and 200.
+  if (text.includes('\t')) throw new CalcError('severalEntries');
+  const entry = context.rational(typed);
+  if (Math.max(Z.digitCount(entry.num), Z.digitCount(entry.den)) > M.MAX_ENTRY_DIGITS) {
+    throw new CalcError('entryTooLong');
+  }
+  return entry;
+}
+
+export const matrixHandlers: Handlers<keyof MatrixJobs> = {
+  matrix({ operation, operands, places, ...reading }, context) {
+    const [a, b] = M.operandNames(operation).map((name, at) =>
+      operands[at].map((row, i) =>
+        row.map((text, j) =>
+          readSmall(context, M.cellId(name, i, j), 'entryTooLong', (limited) =>
+            readEntry(limited, { ...reading, text }),
+          ),
+        ),
+      ),
+    );
+    const { apply, notation } = OPERATIONS[operation];
+    const result = apply(a, b);
+    const expression = notation.replace(/[AB]/g, (name) =>
+      M.bracketed(rawCells(name === 'A' ? a : b)),
+    );
+    if ('num' in result) {
+      return { expression, text: Q.toString(result), value: context.show(result, places) };
+    }
+    const cells = rawCells(result);
+    return { expression, text: M.bracketed(cells), cells };
+  },
+};

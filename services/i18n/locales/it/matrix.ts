@@ -1,0 +1,47 @@
+import type { Translation } from '../../translation';
+import type { matrix as english } from '../en/matrix';
+
+export const matrix: Translation<typeof english> = {
+  operation: {
+    label: 'Operazione',
+    add: 'Somma',
+    subtract: 'Differenza',
+    multiply: 'Prodotto',
+    transpose: 'Trasposta',
+    determinant: 'Determinante',
+    inverse: 'Inversa',
+    rank: 'Rango',
+    rref: 'Ridotta',
+    rrefSpoken: 'Forma a scala ridotta',
+  },
+  result: {
+    add: 'A + B',
+    subtract: 'A − B',
+    multiply: 'A × B',
+    transpose: 'Trasposta di A',
+    determinant: 'Determinante di A',
+    inverse: 'Inversa di A',
+    rank: 'Rango di A',
+    rref: 'Forma a scala ridotta di A',
+  },
+  sizeRule: {
+    same: 'A e B devono avere lo stesso numero di righe e di colonne.',
+    inner: 'Le colonne di A devono essere tante quante le righe di B.',
+    square: 'A deve avere tante righe quante colonne.',
+  },
+  named: 'Matrice {{name}}',
+  rows: 'Righe di {{name}}',
+  columns: 'Colonne di {{name}}',
+  cell: '{{name}}, riga {{row}}, colonna {{column}}',
+  entry: 'Riga {{row}}, colonna {{column}}',
+  hint: 'In una cella va un numero o un’espressione, come 3, -1/2, 0,25 o 2^64. Una cella vuota vale 0.',
+  example: 'Esempio: matrice di Hilbert',
+  clear: 'Svuota',
+  clearNamed: 'Svuota la matrice {{name}}',
+  cleared: 'Matrice {{name}} svuotata',
+  filled: 'Matrice {{name}} compilata',
+  ready: '{{name}}: una matrice {{rows}} per {{columns}}',
+  entryHint: 'Tocca un elemento per leggerlo o copiarlo per intero.',
+  use: 'Usa come {{name}}',
+  copyFailed: 'Impossibile copiare. Riprova.',
+};
