@@ -13,12 +13,13 @@ import { shift } from './shift';
 /** Up to here, multiplying the factors as they come is quicker than sieving. */
 const DIRECT_UP_TO = 400;
 
-/** The product of whole numbers, gathered into doubles first. */
-function productOfNumbers(factors: readonly number[]): Integer {
-  spend(10 * factors.length);
+/** The product of `count` whole numbers, gathered into doubles first. */
+function productOfNumbers(count: number, factorAt: (index: number) => number): Integer {
+  spend(10 * count);
   const packed: bigint[] = [];
   let pack = 1;
-  for (const factor of factors) {
+  for (let i = 0; i < count; i++) {
+    const factor = factorAt(i);
     if (pack * factor > Number.MAX_SAFE_INTEGER) {
       packed.push(BigInt(pack));
       pack = 1;
@@ -31,9 +32,7 @@ function productOfNumbers(factors: readonly number[]): Integer {
 
 /** from · (from − step) · (from − 2·step) · … down to 1. */
 function fallingProduct(from: number, step: number): Integer {
-  const factors: number[] = [];
-  for (let factor = from; factor > 1; factor -= step) factors.push(factor);
-  return productOfNumbers(factors);
+  return productOfNumbers(Math.ceil(from / step), (i) => from - i * step);
 }
 
 /** The exponent of the prime p in n! (Legendre). */
@@ -64,7 +63,11 @@ function fromExponents(limit: number, exponent: (p: number) => number): Integer 
   return withProgress((report) => {
     let result: Integer = 1n;
     for (let bit = byBit.length - 1; bit >= 0; bit--) {
-      result = mul(mul(result, result), productOfNumbers(byBit[bit]));
+      const factors = byBit[bit];
+      result = mul(
+        mul(result, result),
+        productOfNumbers(factors.length, (i) => factors[i]),
+      );
       report(0.5 ** bit);
     }
     return shift(result, base, zeros);

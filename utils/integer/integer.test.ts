@@ -12,7 +12,7 @@ const text = (x, base) => x.toString(base).toUpperCase();
 /** Compares as a boolean: printing two long numbers on failure would take minutes. */
 function expectSame(actual, expected) {
   expect(Z.toBigInt(actual) === expected).toBe(true);
-  if (abs(expected) < 1n << 2000n) expect(typeof actual).toBe('bigint');
+  if (abs(expected) < 1n << 1024n) expect(typeof actual).toBe('bigint');
   if (abs(expected) >= 1n << 2100n) expect(typeof actual).toBe('object');
 }
 
@@ -37,7 +37,7 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
       }),
       { numRuns },
     );
-  const any = fc.oneof(integers(1, 5000), integers(1900, 2200), integers(2000, 150_000));
+  const any = fc.oneof(integers(1, 5000), integers(1000, 2200), integers(2000, 150_000));
   const bases = fc.constantFrom(2, 8, 10, 16);
 
   test('add, sub and compare', () => {

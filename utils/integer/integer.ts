@@ -8,7 +8,7 @@ import { compileKernels, hasKernels } from './runtime';
 import { thresholds } from './thresholds';
 
 /**
- * A bigint always has at most `bigintBits` bits, and a Large always has at least 2,000. Between
+ * A bigint always has at most `bigintBits` bits, and a Large always more than 1,024. Between
  * the two a value may be either, which spares a conversion where results hover at the boundary.
  */
 export type Integer = bigint | Large;
@@ -16,7 +16,7 @@ export type Integer = bigint | Large;
 /** No Integer has more decimal digits than this; operations past it throw `tooLarge`. */
 export const MAX_DIGITS = 100_000_000;
 
-const MIN_LARGE_LIMBS = 127;
+const MIN_LARGE_LIMBS = 66;
 const EXACT_IN_DOUBLE = 1n << 53n;
 const PAST_DOUBLES = 1n << 1024n;
 

@@ -41,15 +41,24 @@ function parseDecimal(text: string): Int32Array {
   return limbs;
 }
 
+/** Letters, in either case, have bit 6 set and count from 1 in their low four bits. */
+function digitAt(text: string, index: number): number {
+  const code = text.charCodeAt(index);
+  return (code & 15) + (code >> 6) * 9;
+}
+
 function parseBits(text: string, width: number): Int32Array {
   const limbs = newLimbs(Math.ceil((text.length * width) / LIMB_BITS));
   let pending = 0;
   let bits = 0;
   let count = 0;
-  for (let i = text.length - 1; i >= 0; i--) {
-    const code = text.charCodeAt(i);
-    // Letters, in either case, have bit 6 set and count from 1 in their low four bits.
-    pending |= ((code & 15) + (code >> 6) * 9) << bits;
+  let i = text.length - 1;
+  for (; width === 4 && i >= 3; i -= 4) {
+    const high = (digitAt(text, i - 3) << 12) | (digitAt(text, i - 2) << 8);
+    limbs[count++] = high | (digitAt(text, i - 1) << 4) | digitAt(text, i);
+  }
+  for (; i >= 0; i--) {
+    pending |= digitAt(text, i) << bits;
     bits += width;
     if (bits >= LIMB_BITS) {
       limbs[count++] = pending & (BINARY - 1);
