@@ -13,5 +13,11 @@ function findOnPath(): string | undefined {
 /** The system's Chromium, or Playwright's own where there is none. */
 export const chromiumOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findOnPath(),
-  args: ['--disable-background-networking', '--disable-component-update'],
+  args: [
+    '--disable-background-networking',
+    '--disable-component-update',
+    // No other host resolves, so nothing that drives the app can reach the real rate service.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    '--no-proxy-server',
+  ],
 } satisfies LaunchOptions;
