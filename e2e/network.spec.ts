@@ -7,7 +7,7 @@ test('a request to any other host is blocked', async ({ page, baseURL }) => {
   const reaches = (address: string) =>
     page.evaluate(
       (url) => fetch(url, { mode: 'no-cors' }).then(Boolean, () => false),
-      `${address}/favicon.ico`,
+      `${address}/metadata.json`,
     );
   expect(await reaches(baseURL!)).toBe(true);
   // The test server under another name, so that a broken guard reaches nothing else.
