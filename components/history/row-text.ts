@@ -13,7 +13,6 @@ import {
 
 /** With its sign and grouping, one line of a small phone. */
 const LONGEST_NUMBER = 20;
-const CUT_NUMBER = 18;
 const LONGEST_TEXT = 120;
 const SPOKEN_START = 10;
 
@@ -33,25 +32,30 @@ export const isLongNumber = ({ form, resultPreview }: HistoryRow): boolean =>
   (form === 'integer' || form === 'fraction') && resultPreview.length > LONGEST_NUMBER;
 
 /** The start of a long number. Whole digits are grouped only if it is known where they end. */
-function startOf({ resultPreview, form, digitCount }: HistoryRow, style: NumberStyle): string {
+function startOf(
+  { resultPreview, form, digitCount }: HistoryRow,
+  style: NumberStyle,
+  kept: number,
+): string {
   const [, sign, whole, mark, rest] = /^(-?)(\d+)([./]?)(\d*)/.exec(resultPreview) ?? [];
-  const head = whole.slice(0, CUT_NUMBER);
+  const head = whole.slice(0, kept);
   const length = form === 'integer' ? digitCount : whole.length;
   const groupDigits = style.groupDigits && (form === 'integer' || mark !== '');
   const digits = formatDigits(head, { ...style, groupDigits }, length - head.length);
-  const room = CUT_NUMBER - whole.length - 1;
+  const room = kept - whole.length - 1;
   const tail = room > 0 ? mark.replace('.', MARKS[style.locale].decimal) + rest.slice(0, room) : '';
   return (sign && MINUS) + digits + tail + ELLIPSIS;
 }
 
-const numberText = (row: HistoryRow, style: NumberStyle): string =>
-  row.resultPreview.length > LONGEST_NUMBER
-    ? startOf(row, style)
+const numberText = (row: HistoryRow, style: NumberStyle, longest = LONGEST_NUMBER): string =>
+  row.resultPreview.length > longest
+    ? startOf(row, style, longest - 2)
     : formatNumber(row.resultPreview, style);
 
-export function resultText(row: HistoryRow, style: NumberStyle): string {
+/** A number is cut when its raw text has more than `longest` characters. */
+export function resultText(row: HistoryRow, style: NumberStyle, longest?: number): string {
   if (row.form === 'text') return cut(row.resultPreview, LONGEST_TEXT);
-  return `${row.form === 'approximation' ? '≈' : '='} ${numberText(row, style)}`;
+  return `${row.form === 'approximation' ? '≈' : '='} ${numberText(row, style, longest)}`;
 }
 
 /** The result for a screen reader: a long one by its count and first digits. */

@@ -1,22 +1,24 @@
+import type { TFunction } from 'i18next';
 import { useCallback, useMemo } from 'react';
 
 import { useTranslation } from '@/services/i18n';
 import type { Base, ValueSummary } from '@/types/value';
 import { sayValue, spokenStart, type SpokenWords } from '@/utils/format';
 
+export function spokenWords(t: TFunction): SpokenWords {
+  return {
+    minus: t('number.spoken.minus'),
+    point: t('number.spoken.point'),
+    over: t('number.spoken.over'),
+    about: t('number.spoken.about'),
+    andSoOn: t('number.spoken.andSoOn'),
+    long: (count, start) => t('number.spoken.long', { count, start }),
+  };
+}
+
 export function useSpokenWords(): SpokenWords {
   const { t } = useTranslation();
-  return useMemo(
-    () => ({
-      minus: t('number.spoken.minus'),
-      point: t('number.spoken.point'),
-      over: t('number.spoken.over'),
-      about: t('number.spoken.about'),
-      andSoOn: t('number.spoken.andSoOn'),
-      long: (count, start) => t('number.spoken.long', { count, start }),
-    }),
-    [t],
-  );
+  return useMemo(() => spokenWords(t), [t]);
 }
 
 export type Describe = (summary: ValueSummary, name?: string, base?: Base) => string;

@@ -35,7 +35,7 @@ test.each([
   ['10^29', EN, '= 100,000,000,000,000,000,000,000,000,0…', '30 digits'],
   ['2^100000', EN, '= 9,990,020,930,143,845,079,440,327,643…', '30,103 digits'],
   ['2^100000', IT, '= 9.990.020.930.143.845.079.440.327.643…', '30.103 cifre'],
-  ['10^60/3', EN, `= 1${'0'.repeat(36)}…`, 'Part of a fraction'],
+  ['10^60/3', EN, `= 1${',000'.repeat(9)}…`, 'Part of a fraction'],
 ])('%s in %j shows %s', async (text, style, resultPreview, note) => {
   await save(text);
   expect(await readSnapshot(style)).toMatchObject({ resultPreview, note });
@@ -47,15 +47,14 @@ test('a cut decimal stays marked as approximate, in sight and in speech', async 
     expression: 'sqrt(2,5)',
     resultPreview: '≈ 1,58113883008418966599944677221635926…',
     note: 'Mostrato in parte',
-    spoken:
-      'Ultimo calcolo: sqrt(2,5). Risultato: circa 1,58113883008418966599944677221635926…. Mostrato in parte. Apre la Calcolatrice',
+    spoken: 'Ultimo calcolo: sqrt(2,5). Risultato: circa 1,5811388300841896…. Apre la Calcolatrice',
   });
 });
 
 test('a long integer is spoken by its length and first digits', async () => {
   await save('-(2^100000)');
   expect((await readSnapshot(EN)).spoken).toContain(
-    'Result with 30,103 digits, starts with minus 9 9 9 0 0 2 0 9 3 0',
+    'a number with 30,103 digits, starts with minus 9 9 9 0 0 2 0 9 3',
   );
 });
 

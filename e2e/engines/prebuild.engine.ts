@@ -6,6 +6,8 @@ import { join, relative, resolve } from 'node:path';
 
 import { expect, test } from '@playwright/test';
 
+import { WIDGET_NAME } from '@/components/widget/name';
+
 const PROJECT = resolve(__dirname, '../..');
 const NOT_COPIED = /^(\..*|android|build|dist|ios|node_modules|public|test-results)$/;
 const ANDROID_MAIN = 'android/app/src/main';
@@ -95,4 +97,31 @@ test('iOS asks for the camera only, and says why in English and Italian', () => 
       new RegExp(`NSCameraUsageDescription"? = "${reason} `),
     );
   }
+});
+
+test('iOS has the widget extension, which shares an app group and nothing else', () => {
+  expect(read(`${IOS_APP}.xcodeproj/project.pbxproj`)).toMatch(
+    /productName = "?ExpoWidgetsTarget"?;[^}]*com\.apple\.product-type\.app-extension/,
+  );
+  const source = read(`ios/ExpoWidgetsTarget/${WIDGET_NAME}.swift`);
+  expect(source).toContain(`let name: String = "${WIDGET_NAME}"`);
+  expect(source).toContain('? "Ultimo calcolo" : "Latest calculation"');
+  const [app, widget] = [
+    `${IOS_APP}/ArbitraryPrecisionCalculator`,
+    'ios/ExpoWidgetsTarget/ExpoWidgetsTarget',
+  ].map((file) => read(`${file}.entitlements`).match(/(?<=<key>|<string>)[^<]+/g));
+  expect(app).toEqual(['com.apple.security.application-groups', expect.stringMatching(/^group/)]);
+  expect(widget).toEqual(app);
+});
+
+test('Android has the widget receiver, its fonts, and one widget library only', () => {
+  expect(manifest()).toContain(`<receiver android:name=".widget.${WIDGET_NAME}"`);
+  expect(read(`${ANDROID_MAIN}/res/values-it/widget.xml`)).toContain('Ultimo calcolo');
+  for (const font of ['JetBrainsMono-NoLigatures', 'BarlowCondensed_600SemiBold']) {
+    expect(existsSync(join(scratch, ANDROID_MAIN, `assets/fonts/${font}.ttf`))).toBe(true);
+  }
+  // Linked together, the two bring duplicate WorkManager classes and the build fails.
+  const libraries = libraryManifests().join();
+  expect(libraries).toContain('react-native-android-widget');
+  expect(libraries).not.toContain('expo-widgets');
 });
