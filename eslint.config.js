@@ -4,6 +4,14 @@ const expo = require('eslint-config-expo/flat');
 /** Each folder may import only from those after it. */
 const LAYERS = ['app', 'components', 'services', 'utils', 'types'];
 const TESTS = ['**/*.test.{ts,tsx}'];
+/** What Node and browsers have, but Hermes or React Native's polyfills lack. */
+const MISSING_ON_PHONES = [
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+];
 
 module.exports = defineConfig([
   { ignores: ['build', 'dist', 'public', 'ios', 'android', '.expo', 'test-results'] },
@@ -36,6 +44,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random', message: 'Use the secure random source.' },
+        ...MISSING_ON_PHONES.map((name) => ({ ...name, message: 'Phones do not have it.' })),
       ],
     },
   },
