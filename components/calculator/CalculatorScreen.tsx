@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ConfirmLarge } from '@/components/engine';
 import { size, useTheme } from '@/components/theme';
 import { Screen } from '@/components/ui';
-import { applySettings, useCalculator } from '@/services/calculator';
+import { applySettings, cancel, confirm, useCalculator } from '@/services/calculator';
 import { useTranslation } from '@/services/i18n';
 import { useLocale, useSettings } from '@/services/settings';
 
-import { ConfirmLarge } from './ConfirmLarge';
 import { Examples } from './Examples';
 import { ExpressionField } from './ExpressionField';
 import { Keypad } from './Keypad';
@@ -37,6 +37,9 @@ export function CalculatorScreen(): ReactElement {
   const [systemKeyboard, setSystemKeyboard] = useState(false);
   const toggleKeyboard = useCallback(() => setSystemKeyboard((shown) => !shown), []);
   const hideKeyboard = useCallback(() => setSystemKeyboard(false), []);
+  const estimate = useCalculator(({ run }) =>
+    run.state === 'confirming' ? run.estimatedDigits : undefined,
+  );
   const untouched = useCalculator(({ draft, answer }) => draft.text === '' && !answer);
   useAppliedSettings();
 
@@ -83,7 +86,7 @@ export function CalculatorScreen(): ReactElement {
           </View>
         )}
       </View>
-      <ConfirmLarge />
+      <ConfirmLarge digits={estimate} onConfirm={confirm} onCancel={cancel} />
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { JobState, TimeTaken, typed, useJob } from '@/components/engine';
+import { ConfirmLarge, JobState, TimeTaken, typed, useJob } from '@/components/engine';
 import { NumberField, ValueView } from '@/components/number';
 import { space } from '@/components/theme';
 import {
   Button,
   Chip,
   Column,
-  ConfirmDialog,
   EmptyState,
   Notice,
   Row,
@@ -131,11 +130,8 @@ export function CollatzScreen(): ReactElement {
           </Row>
         </EmptyState>
       )}
-      <ConfirmDialog
-        visible={job.state === 'needsConfirmation'}
-        title={t('calculator.confirm.title')}
-        message={t('calculator.confirm.message', { digits: job.estimatedDigits ?? 0, maximum })}
-        confirmLabel={t('calculator.confirm.action')}
+      <ConfirmLarge
+        digits={job.estimatedDigits}
         onConfirm={() => void run(text)}
         onCancel={job.reset}
       />

@@ -1,3 +1,4 @@
+export { ConfirmLarge } from './ConfirmLarge';
 export { JobState } from './JobState';
 export { TimeTaken } from './TimeTaken';
 export { typed } from './typed';

@@ -1,6 +1,5 @@
+import { copyWhole } from '@/components/number';
 import { notify } from '@/components/ui';
-import { CLIPBOARD_LIMIT, copyText } from '@/services/device/clipboard';
-import { shareFile } from '@/services/device/share';
 import { i18n } from '@/services/i18n';
 import type { Cells, MatrixName } from '@/types/matrix';
 
@@ -17,17 +16,5 @@ export function replaceMatrix(name: MatrixName, cells: Cells, message: string): 
 
 /** A line for each row and a tab between entries, as spreadsheets take it. */
 export function copyMatrix(cells: Cells): void {
-  const lines = cells.map((row) => `${row.join('\t')}\n`);
-  const text = lines.join('').trimEnd();
-  if (text.length > CLIPBOARD_LIMIT) {
-    notify(i18n.t('number.sharedInstead'));
-    shareFile({ name: 'matrix.txt', mimeType: 'text/plain', chunks: lines }).catch(() =>
-      notify(i18n.t('number.shareFailed'), { kind: 'error' }),
-    );
-    return;
-  }
-  copyText(text).then(
-    () => notify(i18n.t('number.copied'), { kind: 'success' }),
-    () => notify(i18n.t('matrix.copyFailed'), { kind: 'error' }),
-  );
+  copyWhole(cells.map((row) => row.join('\t')).join('\n'), 'matrix.txt');
 }

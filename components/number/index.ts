@@ -1,5 +1,6 @@
 export { BasePanel } from './BasePanel';
 export { BaseSelector } from './BaseSelector';
+export { copyWhole } from './copy-whole';
 export { DigitViewer } from './DigitViewer';
 export { DimensionLine } from './DimensionLine';
 export { NUMBER_INPUT, NumberField } from './NumberField';

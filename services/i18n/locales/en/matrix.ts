@@ -40,5 +40,4 @@ export const matrix = {
   ready: '{{name}}: a {{rows}} by {{columns}} matrix',
   entryHint: 'Tap an entry to read or copy it whole.',
   use: 'Use as {{name}}',
-  copyFailed: 'Could not copy. Try again.',
 };

@@ -39,6 +39,7 @@ export const number = {
   copyNamed: 'Copy: {{name}}',
   copied: 'Copied',
   copyFailed: 'Could not copy. Try again, or share the digits as a file.',
+  copyRefused: 'Could not copy. Try again.',
   sharedInstead: 'Too long for the clipboard, so the digits go in a text file',
   share: 'Share as a text file',
   shareFailed: 'Could not make the file. Free some space and try again.',

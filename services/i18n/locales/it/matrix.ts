@@ -43,5 +43,4 @@ export const matrix: Translation<typeof english> = {
   ready: '{{name}}: una matrice {{rows}} per {{columns}}',
   entryHint: 'Tocca un elemento per leggerlo o copiarlo per intero.',
   use: 'Usa come {{name}}',
-  copyFailed: 'Impossibile copiare. Riprova.',
 };

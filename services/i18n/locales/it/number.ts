@@ -41,6 +41,7 @@ export const number: typeof english = {
   copyNamed: 'Copia: {{name}}',
   copied: 'Copiato',
   copyFailed: 'Impossibile copiare. Riprova, oppure condividi le cifre come file.',
+  copyRefused: 'Impossibile copiare. Riprova.',
   sharedInstead: 'Troppo lungo per gli appunti: le cifre vanno in un file di testo',
   share: 'Condividi come file di testo',
   shareFailed: 'Impossibile creare il file. Libera un po’ di spazio e riprova.',

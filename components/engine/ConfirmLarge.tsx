@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui';
-import { cancel, confirm, useCalculator } from '@/services/calculator';
 import { useTranslation } from '@/services/i18n';
 import { useSettings } from '@/services/settings';
 
+interface ConfirmLargeProps {
+  /** The estimate. The dialog is open while there is one. */
+  digits?: number;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
 /** Asks before a calculation above the user's maximum digits. */
-export function ConfirmLarge(): ReactElement {
+export function ConfirmLarge({ digits, ...answers }: ConfirmLargeProps): ReactElement {
   const { t } = useTranslation();
   const maximum = useSettings((settings) => settings.maxDigits);
-  const digits = useCalculator(({ run }) => (run.state === 'confirming' ? run.estimatedDigits : 0));
   return (
     <ConfirmDialog
-      visible={digits > 0}
+      visible={digits !== undefined}
       title={t('calculator.confirm.title')}
-      message={t('calculator.confirm.message', { digits, maximum })}
+      message={t('calculator.confirm.message', { digits: digits ?? 0, maximum })}
       confirmLabel={t('calculator.confirm.action')}
-      onConfirm={confirm}
-      onCancel={cancel}
+      {...answers}
     />
   );
 }
