@@ -1,4 +1,5 @@
 import type { CollatzErrorCode } from './collatz';
+import type { NumberTheoryErrorCode } from './number-theory';
 
 /** Why a calculation failed. Only the screen turns a code into words. */
 export type EngineErrorCode =
@@ -57,7 +58,8 @@ export type ErrorCode =
   | ExpressionErrorCode
   | CollatzErrorCode
   | MatrixErrorCode
-  | FinanceErrorCode;
+  | FinanceErrorCode
+  | NumberTheoryErrorCode;
 
 export interface Failure {
   code: ErrorCode;

@@ -3,10 +3,16 @@ import type { CollatzJobs } from './collatz';
 import type { Failure } from './errors';
 import type { FinanceJobs } from './finance';
 import type { MatrixJobs } from './matrix';
+import type { NumberTheoryJobs } from './number-theory';
 import type { RsaJobs } from './rsa';
 
 /** Every job the engine runs, by name. Inputs, partials and outputs are plain JSON. */
-export type Jobs = CalculatorJobs & RsaJobs & CollatzJobs & FinanceJobs & MatrixJobs;
+export type Jobs = CalculatorJobs &
+  RsaJobs &
+  CollatzJobs &
+  FinanceJobs &
+  MatrixJobs &
+  NumberTheoryJobs;
 
 export type JobType = keyof Jobs;
 export type JobInput<T extends JobType> = Jobs[T]['input'];

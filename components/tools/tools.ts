@@ -18,4 +18,5 @@ export const TOOLS: readonly Tool[] = [
   { id: 'collatz', href: '/tools/collatz', icon: 'chart-line-variant', sample: 'n → 3n + 1' },
   { id: 'matrix', href: '/tools/matrix', icon: 'matrix', sample: 'A × A⁻¹ = I' },
   { id: 'finance', href: '/tools/finance', icon: 'bank-outline', sample: 'P(1 + r/m)^mt' },
+  { id: 'numberTheory', href: '/tools/number-theory', icon: 'family-tree', sample: '7 · 11 · 13' },
 ];

@@ -1,5 +1,6 @@
 export * from './digits';
 export * from './double';
+export * from './factors';
 export * from './fit';
 export * from './money';
 export * from './pieces';

@@ -2,9 +2,9 @@ export { factorize, totient, type PartialFactorization, type PrimePower } from '
 export {
   DEFAULT_ROUNDS,
   isProbablePrime,
+  MAX_ROUNDS,
   PROVED_BELOW,
   testPrimality,
-  type Primality,
 } from './primality';
 export { nextPrime, searchPrime, sieveLimit, type Fate } from './prime-search';
 export { randomBetween, randomBits, type Random } from './random';

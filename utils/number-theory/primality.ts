@@ -4,52 +4,56 @@
  * neither is a witness that n is composite, and at least three bases in four are witnesses.
  * The bases are random, so no composite can be built to pass.
  */
+import type { Primality } from '@/types/number-theory';
 import * as Z from '@/utils/integer';
-import { withProgress } from '@/utils/meter';
+import { spend, stage, withProgress } from '@/utils/meter';
 
 import { randomBetween, type Random } from './random';
 import { primesDividing, smallPrimes } from './small-primes';
 
 export const DEFAULT_ROUNDS = 20;
+export const MAX_ROUNDS = 1000;
 const QUICK_TRIAL_LIMIT = 1000;
 /** Trial division alone settles every n below this. */
 export const PROVED_BELOW = QUICK_TRIAL_LIMIT ** 2;
-
-export type Primality =
-  | { kind: 'belowTwo' }
-  /** Proved by trial division. */
-  | { kind: 'prime' }
-  /** A composite gets this far with probability at most 4^−rounds. */
-  | { kind: 'probablePrime'; rounds: number }
-  | { kind: 'hasFactor'; factor: Z.Integer }
-  | { kind: 'hasWitness'; witness: Z.Integer };
 
 /** For odd n ≥ 5: a base that proves n composite, or nothing when n passes every round. */
 export function findWitness(n: Z.Integer, random: Random, rounds: number): Z.Integer | undefined {
   const minusOne = Z.sub(n, 1n);
   const twos = Z.trailingZeroBits(minusOne);
   const odd = Z.shiftBinary(minusOne, -twos);
+  // Products of large values meter themselves.
+  const cost = typeof n === 'bigint' ? 200 + Z.log10(n) ** 2 / 100 : 0;
+  /** The power's share of a round: n = 2^s + 1 takes squarings alone. */
+  const share = Z.log10(odd) / Z.log10(n);
+
+  const reachesMinusOne = (x: Z.Integer): boolean =>
+    withProgress((report) => {
+      for (let i = 1; i < twos && x !== 1n && !Z.equals(x, minusOne); i++) {
+        spend(cost);
+        report(i / twos);
+        x = Z.mod(Z.mul(x, x), n);
+      }
+      return Z.equals(x, minusOne);
+    });
 
   function passes(base: Z.Integer): boolean {
-    let x = Z.powMod(base, odd, n);
-    if (x === 1n) return true;
-    for (let i = 1; i < twos && x !== 1n && !Z.equals(x, minusOne); i++) {
-      x = Z.mod(Z.mul(x, x), n);
-    }
-    return Z.equals(x, minusOne);
+    const x = stage(0, share, () => Z.powMod(base, odd, n));
+    return x === 1n || stage(share, 1, () => reachesMinusOne(x));
   }
 
-  return withProgress((report) => {
-    for (let round = 0; round < rounds; round++) {
-      report(round / rounds);
-      const base = randomBetween(2n, Z.sub(n, 2n), random);
-      if (!passes(base)) return base;
-    }
-    return undefined;
-  });
+  for (let round = 0; round < rounds; round++) {
+    const base = randomBetween(2n, Z.sub(n, 2n), random);
+    if (!stage(round / rounds, (round + 1) / rounds, () => passes(base))) return base;
+  }
+  return undefined;
 }
 
-export function testPrimality(n: Z.Integer, random: Random, rounds = DEFAULT_ROUNDS): Primality {
+export function testPrimality(
+  n: Z.Integer,
+  random: Random,
+  rounds = DEFAULT_ROUNDS,
+): Primality<Z.Integer> {
   if (Z.compare(n, 2n) < 0) return { kind: 'belowTwo' };
   const [factor] = primesDividing(n, smallPrimes(QUICK_TRIAL_LIMIT));
   if (factor !== undefined && !Z.equals(factor, n)) return { kind: 'hasFactor', factor };

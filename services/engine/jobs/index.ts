@@ -5,6 +5,7 @@ import { collatzHandlers } from './collatz';
 import type { Handlers } from './context';
 import { financeHandlers } from './finance';
 import { matrixHandlers } from './matrix';
+import { numberTheoryHandlers } from './number-theory';
 import { rsaHandlers } from './rsa';
 
 /** One handler for each job in types/jobs.ts, one file for each feature. */
@@ -14,4 +15,5 @@ export const handlers: Handlers<JobType> = {
   ...financeHandlers,
   ...matrixHandlers,
   ...rsaHandlers,
+  ...numberTheoryHandlers,
 };

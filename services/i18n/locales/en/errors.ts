@@ -28,6 +28,9 @@ export const errors = {
   answerChainTooLong: '“ans” rests on too many earlier results. Type its value to go on.',
   noAnswer: 'There is no previous result for “ans” yet',
   startBelowOne: 'The start value must be 1 or more',
+  factorsOfZero: '0 has no factorization: every prime divides it',
+  totientBelowOne: 'The totient is defined for n of 1 or more',
+  roundsOutOfRange: 'Use from 1 to 1,000 rounds',
   notInteger: 'A whole number is needed here',
   notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',
   undetermined:

@@ -6,6 +6,7 @@ import { finance } from './finance';
 import { history } from './history';
 import { matrix } from './matrix';
 import { number } from './number';
+import { numberTheory } from './number-theory';
 import { rsa } from './rsa';
 import { settings } from './settings';
 import { steps } from './steps';
@@ -26,4 +27,5 @@ export const en = {
   steps,
   tools,
   widget,
+  numberTheory,
 };

@@ -4,4 +4,5 @@ export const tools = {
   collatz: { name: 'Collatz', summary: 'Follow 3n + 1 on its way down to 1' },
   matrix: { name: 'Matrix', summary: 'Exact linear algebra, up to 8 × 8' },
   finance: { name: 'Finance', summary: 'Compound interest and loans, to the cent' },
+  numberTheory: { name: 'Number Theory', summary: 'Prime factors, totient and primality' },
 };

@@ -29,6 +29,9 @@ export const errors: typeof english = {
     '«ans» dipende da troppi risultati precedenti. Digita il suo valore per continuare.',
   noAnswer: 'Non c’è ancora un risultato precedente per «ans»',
   startBelowOne: 'Il valore iniziale deve essere almeno 1',
+  factorsOfZero: '0 non si può scomporre: è divisibile per ogni numero primo',
+  totientBelowOne: 'Il toziente è definito per n da 1 in su',
+  roundsOutOfRange: 'Usa da 1 a 1.000 iterazioni',
   notInteger: 'Qui serve un numero intero',
   notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
   undetermined:

@@ -8,6 +8,7 @@ import { finance } from './finance';
 import { history } from './history';
 import { matrix } from './matrix';
 import { number } from './number';
+import { numberTheory } from './number-theory';
 import { rsa } from './rsa';
 import { settings } from './settings';
 import { steps } from './steps';
@@ -28,4 +29,5 @@ export const it: Translation<typeof en> = {
   steps,
   tools,
   widget,
+  numberTheory,
 };

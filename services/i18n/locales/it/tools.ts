@@ -7,4 +7,5 @@ export const tools: Translation<typeof english> = {
   collatz: { name: 'Collatz', summary: 'Segui 3n + 1 nella sua discesa verso 1' },
   matrix: { name: 'Matrici', summary: 'Algebra lineare esatta, fino a 8 × 8' },
   finance: { name: 'Finanza', summary: 'Interesse composto e prestiti, al centesimo' },
+  numberTheory: { name: 'Teoria dei numeri', summary: 'Fattori primi, toziente e primalità' },
 };

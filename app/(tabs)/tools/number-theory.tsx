@@ -1,0 +1,1 @@
+export { NumberTheoryScreen as default } from '@/components/number-theory/NumberTheoryScreen';
