@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,6 +41,12 @@ function Tools({ systemKeyboard, onToggleKeyboard }: ToolbarProps): ReactElement
     <Row testID="calculator-tools">
       <AngleSwitch />
       <View style={styles.gap} />
+      <IconButton
+        icon="camera-outline"
+        label={t('scan.open')}
+        testID="open-scan"
+        onPress={() => router.navigate('/scan')}
+      />
       <IconButton
         icon="content-paste"
         label={t('calculator.tools.paste')}

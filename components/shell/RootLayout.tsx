@@ -10,6 +10,7 @@ import { useAppFonts } from '@/components/theme/useAppFonts';
 import { NotificationHost } from '@/components/ui';
 import { useWidget } from '@/components/widget/useWidget';
 import { startCrashReporting } from '@/services/crash';
+import { deleteLeftoverPhotos } from '@/services/device/photos';
 import { i18n } from '@/services/i18n';
 import { loadSettings, useLocale, useSettings } from '@/services/settings';
 
@@ -18,6 +19,7 @@ import { useSystemChrome } from './useSystemChrome';
 
 void SplashScreen.preventAutoHideAsync();
 void loadSettings();
+deleteLeftoverPhotos();
 startCrashReporting();
 
 function Navigation(): ReactElement {

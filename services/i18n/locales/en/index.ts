@@ -8,6 +8,7 @@ import { matrix } from './matrix';
 import { number } from './number';
 import { numberTheory } from './number-theory';
 import { rsa } from './rsa';
+import { scan } from './scan';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
@@ -23,6 +24,7 @@ export const en = {
   matrix,
   number,
   rsa,
+  scan,
   settings,
   steps,
   tools,

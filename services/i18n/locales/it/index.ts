@@ -10,6 +10,7 @@ import { matrix } from './matrix';
 import { number } from './number';
 import { numberTheory } from './number-theory';
 import { rsa } from './rsa';
+import { scan } from './scan';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
@@ -25,6 +26,7 @@ export const it: Translation<typeof en> = {
   matrix,
   number,
   rsa,
+  scan,
   settings,
   steps,
   tools,

@@ -1,0 +1,1 @@
+export type CameraAccess = 'granted' | 'denied' | 'unavailable';

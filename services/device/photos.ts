@@ -1,0 +1,18 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+function discard(entry: File | Directory): void {
+  try {
+    entry.delete();
+  } catch {
+    // It is gone already, or goes at the next start.
+  }
+}
+
+export function deletePhoto(uri: string): void {
+  discard(new File(uri));
+}
+
+/** Empties expo-camera's folder, where a photo stays if the app is killed while reading it. */
+export function deleteLeftoverPhotos(): void {
+  discard(new Directory(Paths.cache, 'Camera'));
+}

@@ -1,0 +1,1 @@
+export { findExpressions, type ScannedExpression } from './find-expressions';
