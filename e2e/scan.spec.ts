@@ -83,7 +83,8 @@ test('a printed expression is read, edited and used, with no request to another 
   expect(await stream.evaluate((s) => s.active)).toBe(false);
   await expectAccessible(page);
 
-  await page.getByTestId('scanned').fill('123 × 456 + 8');
+  await page.getByTestId('scanned').clear();
+  await page.keyboard.type('123 × 456 + 8');
   await page.getByTestId('use').click();
   await expect(page).toHaveURL('/');
   await expect(page.getByTestId('expression')).toHaveValue('123 × 456 + 8');
@@ -132,14 +133,14 @@ test('a recogniser that fails to load is reported, and loads on the next try', a
 for (const [width, height] of [
   [360, 640],
   [640, 360],
+  [720, 360],
   [844, 390],
 ]) {
   test(`the Calculator's toolbar fits at ${width}×${height}`, async ({ page }) => {
     await page.setViewportSize({ width, height });
     await openApp(page);
-    const overflow = await page
-      .getByTestId('calculator-tools')
-      .evaluate((row) => row.scrollWidth - row.clientWidth);
-    expect(overflow).toBe(0);
+    const tools = page.getByTestId('calculator-tools');
+    await expect(tools.getByTestId('open-scan')).toBeInViewport({ ratio: 1 });
+    await expect.poll(() => tools.evaluate((row) => row.scrollWidth - row.clientWidth)).toBe(0);
   });
 }

@@ -18,6 +18,8 @@ interface ToolbarProps {
 
 /** A calculation that ends sooner shows no progress bar, which would only flash. */
 const PROGRESS_DELAY_MS = 120;
+/** A narrower row leaves Paste to the field's own menu, so that the rest stay thumb-sized. */
+const ALL_TOOLS_WIDTH = 6 * size.control;
 
 function AngleSwitch(): ReactElement {
   const { t } = useTranslation();
@@ -37,8 +39,15 @@ function AngleSwitch(): ReactElement {
 
 function Tools({ systemKeyboard, onToggleKeyboard }: ToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const [cramped, setCramped] = useState(false);
   return (
-    <Row testID="calculator-tools">
+    <Row
+      testID="calculator-tools"
+      // A browser reports no width while another screen covers this one.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setCramped(layout.width < ALL_TOOLS_WIDTH)
+      }
+    >
       <AngleSwitch />
       <View style={styles.gap} />
       <IconButton
@@ -47,12 +56,14 @@ function Tools({ systemKeyboard, onToggleKeyboard }: ToolbarProps): ReactElement
         testID="open-scan"
         onPress={() => router.navigate('/scan')}
       />
-      <IconButton
-        icon="content-paste"
-        label={t('calculator.tools.paste')}
-        testID="paste"
-        onPress={pasteClipboard}
-      />
+      {!cramped && (
+        <IconButton
+          icon="content-paste"
+          label={t('calculator.tools.paste')}
+          testID="paste"
+          onPress={pasteClipboard}
+        />
+      )}
       <IconButton
         icon={systemKeyboard ? 'keyboard-off-outline' : 'keyboard-outline'}
         label={t(`calculator.tools.${systemKeyboard ? 'hideKeyboard' : 'showKeyboard'}`)}
@@ -99,7 +110,7 @@ export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement 
 
 const styles = StyleSheet.create({
   bar: { minHeight: size.control, justifyContent: 'center' },
-  angle: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md },
+  angle: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   gap: { flex: 1 },
   progress: { paddingHorizontal: space.md },
 });

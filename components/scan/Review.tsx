@@ -50,6 +50,7 @@ export function Review({ expressions, onRescan }: ReviewProps): ReactElement {
     <ScanPage footer={footer}>
       <NumberField
         multiline
+        submitBehavior="blurAndSubmit"
         label={t('scan.expression')}
         hint={t('scan.check')}
         testID="scanned"
