@@ -11,6 +11,9 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/utils/**/*.test.ts'],
       setupFiles: ['<rootDir>/scripts/jest/setup-logic.ts'],
+      // d3 is published as ES modules only.
+      transform: { '\\.(ts|m?js)$': 'babel-jest' },
+      transformIgnorePatterns: ['/node_modules/(?!d3-|internmap)'],
       // Without this every use of a global goes through the sandbox, which slows arithmetic tenfold.
       sandboxInjectedGlobals: ['Math', 'BigInt', 'Number'],
     },

@@ -1,4 +1,5 @@
 import type { CollatzErrorCode } from './collatz';
+import type { GrapherErrorCode } from './grapher';
 import type { NumberTheoryErrorCode } from './number-theory';
 
 /** Why a calculation failed. Only the screen turns a code into words. */
@@ -57,6 +58,7 @@ export type ErrorCode =
   | ArithmeticErrorCode
   | ExpressionErrorCode
   | CollatzErrorCode
+  | GrapherErrorCode
   | MatrixErrorCode
   | FinanceErrorCode
   | NumberTheoryErrorCode;

@@ -27,7 +27,7 @@ const LARGEST_TEXT = 1.4;
 /** The size of the axes' labels, for a chart that keeps its line clear of them. */
 export function useLabelSize(): { font: number; line: number; widthOf(text: string): number } {
   const font = FONT_SIZE * Math.min(useTheme().fontScale, LARGEST_TEXT);
-  const widthOf = (text: string): number => text.length * font * MONO_ADVANCE + space.xs;
+  const widthOf = (text: string): number => text.length * font * MONO_ADVANCE + space.sm;
   return { font, line: font + space.xs, widthOf };
 }
 
@@ -40,7 +40,7 @@ const LabelText = memo(function LabelText(props: { x: number; y: number; childre
 export function Axes({ width, height, x, y, children }: AxesProps): ReactElement {
   const { colors, type } = useTheme();
   const { font, line, widthOf } = useLabelSize();
-  const across = ticksOf(x, (label) => widthOf(label) + space.sm);
+  const across = ticksOf(x, (label) => widthOf(label) + space.xs);
   const up = ticksOf(y, () => 2 * line);
   const lines = (atZero: boolean): string =>
     [
@@ -49,10 +49,10 @@ export function Axes({ width, height, x, y, children }: AxesProps): ReactElement
     ].join('');
 
   const bottom = height - line;
-  const nameLeft = width - widthOf(x.name) - space.xs;
+  const nameLeft = width - widthOf(x.name);
   const labels: Label[] = [
     { key: 'x', text: x.name, left: nameLeft, top: bottom },
-    { key: 'y', text: y.name, left: space.xs, top: 0 },
+    { key: 'y', text: y.name, left: 0, top: 0 },
     ...across
       .map(({ label, at }) => ({
         key: `x${label}`,
@@ -60,9 +60,9 @@ export function Axes({ width, height, x, y, children }: AxesProps): ReactElement
         left: at - widthOf(label) / 2,
         top: bottom,
       }))
-      .filter(({ text, left }) => left >= 0 && left + widthOf(text) + space.xs <= nameLeft),
+      .filter(({ text, left }) => left >= 0 && left + widthOf(text) <= nameLeft),
     ...up
-      .map(({ label, at }) => ({ key: `y${label}`, text: label, left: 2, top: at - line / 2 }))
+      .map(({ label, at }) => ({ key: `y${label}`, text: label, left: 0, top: at - line / 2 }))
       .filter(({ top }) => top >= line && top + line <= bottom),
   ];
   const backing = labels.map(
@@ -74,10 +74,10 @@ export function Axes({ width, height, x, y, children }: AxesProps): ReactElement
       <Path d={lines(false)} stroke={colors.hairline} />
       <Path d={lines(true)} stroke={colors.muted} />
       {children}
-      <Path d={backing.join('')} fill={colors.surface} fillOpacity={0.85} />
+      <Path d={backing.join('')} fill={colors.surface} />
       <G fontFamily={type.numberSmall.fontFamily} fontSize={font} fill={colors.muted}>
         {labels.map(({ key, text, left, top }) => (
-          <LabelText key={key} x={left + space.xs / 2} y={top + font}>
+          <LabelText key={key} x={left + space.xs} y={top + font}>
             {text}
           </LabelText>
         ))}

@@ -19,4 +19,5 @@ export const TOOLS: readonly Tool[] = [
   { id: 'matrix', href: '/tools/matrix', icon: 'matrix', sample: 'A × A⁻¹ = I' },
   { id: 'finance', href: '/tools/finance', icon: 'bank-outline', sample: 'P(1 + r/m)^mt' },
   { id: 'numberTheory', href: '/tools/number-theory', icon: 'family-tree', sample: '7 · 11 · 13' },
+  { id: 'grapher', href: '/tools/grapher', icon: 'chart-bell-curve', sample: 'y = f(x)' },
 ];

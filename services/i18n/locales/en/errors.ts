@@ -31,6 +31,10 @@ export const errors = {
   factorsOfZero: '0 has no factorization: every prime divides it',
   totientBelowOne: 'The totient is defined for n of 1 or more',
   roundsOutOfRange: 'Use from 1 to 1,000 rounds',
+  hasNoCurve:
+    'The operation at position {{position}} takes whole numbers only, so it has no curve in x',
+  beyondPlot: 'The number at position {{position}} is too large or too small to plot',
+  functionTooLong: 'A function can be at most 500 characters long',
   notInteger: 'A whole number is needed here',
   notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',
   undetermined:

@@ -3,6 +3,7 @@ import { collatz } from './collatz';
 import { common } from './common';
 import { errors } from './errors';
 import { finance } from './finance';
+import { grapher } from './grapher';
 import { history } from './history';
 import { matrix } from './matrix';
 import { number } from './number';
@@ -20,6 +21,7 @@ export const en = {
   common,
   errors,
   finance,
+  grapher,
   history,
   matrix,
   number,

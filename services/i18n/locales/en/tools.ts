@@ -5,4 +5,5 @@ export const tools = {
   matrix: { name: 'Matrix', summary: 'Exact linear algebra, up to 8 × 8' },
   finance: { name: 'Finance', summary: 'Compound interest and loans, to the cent' },
   numberTheory: { name: 'Number Theory', summary: 'Prime factors, totient and primality' },
+  grapher: { name: 'Grapher', summary: 'Plot up to four functions of x' },
 };

@@ -9,7 +9,7 @@ export const collatz: Translation<typeof english> = {
   intro: {
     title: 'Si arriva sempre a 1?',
     message:
-      'Se il numero è pari dimezzalo; se è dispari triplicalo e aggiungi 1. Poi ripeti. Nessuno ha mai trovato un numero che non arrivi a 1.',
+      'Se il numero è pari dimezzalo; se è dispari triplicalo e aggiungi 1. Poi ripeti. Nessuno ha mai trovato un numero che non arrivi a\u00A01.',
   },
   path: 'Percorso',
   logScale: 'Scala logaritmica',

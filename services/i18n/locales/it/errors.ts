@@ -32,6 +32,11 @@ export const errors: typeof english = {
   factorsOfZero: '0 non si può scomporre: è divisibile per ogni numero primo',
   totientBelowOne: 'Il toziente è definito per n da 1 in su',
   roundsOutOfRange: 'Usa da 1 a 1.000 iterazioni',
+  hasNoCurve:
+    'L’operazione alla posizione {{position}} accetta solo numeri interi, quindi non ha una curva in x',
+  beyondPlot:
+    'Il numero alla posizione {{position}} è troppo grande o troppo piccolo per il grafico',
+  functionTooLong: 'Una funzione può avere al massimo 500 caratteri',
   notInteger: 'Qui serve un numero intero',
   notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
   undetermined:

@@ -5,6 +5,7 @@ import { collatz } from './collatz';
 import { common } from './common';
 import { errors } from './errors';
 import { finance } from './finance';
+import { grapher } from './grapher';
 import { history } from './history';
 import { matrix } from './matrix';
 import { number } from './number';
@@ -22,6 +23,7 @@ export const it: Translation<typeof en> = {
   common,
   errors,
   finance,
+  grapher,
   history,
   matrix,
   number,

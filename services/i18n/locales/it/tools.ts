@@ -8,4 +8,5 @@ export const tools: Translation<typeof english> = {
   matrix: { name: 'Matrici', summary: 'Algebra lineare esatta, fino a 8 × 8' },
   finance: { name: 'Finanza', summary: 'Interesse composto e prestiti, al centesimo' },
   numberTheory: { name: 'Teoria dei numeri', summary: 'Fattori primi, toziente e primalità' },
+  grapher: { name: 'Grafici', summary: 'Disegna fino a quattro funzioni di x' },
 };

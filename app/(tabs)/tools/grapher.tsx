@@ -1,0 +1,1 @@
+export { GrapherScreen as default } from '@/components/grapher/GrapherScreen';

@@ -1,0 +1,23 @@
+export const grapher = {
+  radians: 'In radians',
+  plot: 'Graph with x from {{left}} to {{right}} and y from {{bottom}} to {{top}}',
+  function: 'Function {{name}}',
+  show: 'Show {{name}}',
+  remove: 'Remove {{name}}',
+  add: 'Add a function',
+  example: 'Plot {{example}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  reset: 'Reset the view',
+  zoomAxes: {
+    label: 'Axes to zoom',
+    both: 'Zoom x and y',
+    x: 'Zoom x only',
+    y: 'Zoom y only',
+  },
+  traceHint: 'Tap the graph to trace',
+  traceLeft: 'Trace one step to the left',
+  traceRight: 'Trace one step to the right',
+  undefined: '{{name}} is undefined',
+  overflow: '{{name}} is too large to plot',
+};

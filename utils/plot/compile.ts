@@ -1,0 +1,103 @@
+/** From typed text to closures over doubles. Hermes has no `eval`, and none is needed. */
+import type { Locale } from '@/types/value';
+import { CalcError } from '@/utils/errors';
+import { isExact, parse, type SyntaxNode } from '@/utils/expression';
+import { foldCharacters } from '@/utils/expression/characters';
+import { isOperation, type OperationNode } from '@/utils/expression/syntax';
+import type { Random } from '@/utils/number-theory';
+
+import { briefly, exactValue } from './exact';
+import { BINARY, DIVIDE, rationalPower, UNARY, type Binary, type Unary } from './operations';
+import { between, type Span, type Verdict } from './span';
+
+export interface Curve {
+  /** NaN where it is undefined, and ±Infinity where a double overflows. */
+  at: (x: number) => number;
+  over: (x: Span) => Verdict;
+}
+
+export interface Compiled extends Curve {
+  tree: SyntaxNode;
+  /** How the text was read, where that could surprise. */
+  reading?: string;
+}
+
+/** It bounds both the work of a frame and the depth of the closures. */
+const MAX_LENGTH = 500;
+/** `y =`, `y2 =`, `f(x) =`, `g(x) :=` */
+const LEFT_SIDE = /^\s*[a-wyz][\d₀-₉]*\s*(\(\s*x\s*\))?\s*:?=/i;
+
+const X: Curve = { at: (x) => x, over: (x) => x };
+
+function constant(value: number): Curve {
+  const span = between(value, value);
+  return { at: () => value, over: () => span };
+}
+
+/** Bounds that overflowed into NaN, as ∞/∞ does, say nothing. */
+const sound = (verdict: Verdict): Verdict =>
+  typeof verdict === 'string' || verdict.low <= verdict.high ? verdict : 'suspect';
+
+function unary({ at, over }: Unary, { at: innerAt, over: innerOver }: Curve): Curve {
+  return {
+    at: (x) => at(innerAt(x)),
+    over(x) {
+      const inner = innerOver(x);
+      return typeof inner === 'string' ? inner : sound(over(inner));
+    },
+  };
+}
+
+function binary({ at, over }: Binary, left: Curve, right: Curve): Curve {
+  const { at: leftAt, over: leftOver } = left;
+  const { at: rightAt, over: rightOver } = right;
+  return {
+    at: (x) => at(leftAt(x), rightAt(x)),
+    over(x) {
+      const a = leftOver(x);
+      const b = a === 'nowhere' ? a : rightOver(x);
+      if (typeof b === 'string') return b;
+      return typeof a === 'string' ? a : sound(over(a, b));
+    },
+  };
+}
+
+const hasX = (node: SyntaxNode): boolean =>
+  node.kind === 'operation'
+    ? node.operands.some(hasX)
+    : node.kind === 'variable' && node.name === 'x';
+
+/** Whatever does not depend on x is computed once, exactly, so it may use the whole language. */
+function build(node: SyntaxNode, random: Random): Curve {
+  if (!hasX(node)) return constant(exactValue(node, random).near);
+  return node.kind === 'operation' ? buildOperation(node, random) : X;
+}
+
+function buildOperation({ name, position, operands }: OperationNode, random: Random): Curve {
+  const [first, ...rest] = operands;
+  if (name in UNARY) return unary(UNARY[name as keyof typeof UNARY], build(first, random));
+  if (!(name in BINARY)) throw new CalcError('hasNoCurve', { position });
+  if (name === 'power' && !hasX(rest[0])) {
+    const { value } = exactValue(rest[0], random);
+    if (isExact(value)) return unary(rationalPower(value), build(first, random));
+  }
+  return rest.reduce(
+    (left, right) => {
+      if (name !== 'multiply' || !isOperation(right, 'reciprocal')) {
+        return binary(BINARY[name as keyof typeof BINARY], left, build(right, random));
+      }
+      // A true division, since 49 · (1/49) is not 1 in doubles. A constant 1/0 throws here.
+      if (!hasX(right)) exactValue(right, random);
+      return binary(DIVIDE, left, build(right.operands[0], random));
+    },
+    build(first, random),
+  );
+}
+
+/** Throws CalcError, with a position in `text`. */
+export function compile(text: string, locale: Locale, random: Random): Compiled {
+  if (text.length > MAX_LENGTH) throw new CalcError('functionTooLong');
+  const rightSide = foldCharacters(text).replace(LEFT_SIDE, (left) => ' '.repeat(left.length));
+  const { tree, reading } = parse(rightSide, locale, { variables: ['x'] });
+  return { ...briefly(() => build(tree, random)), tree, reading: reading?.trim() };
+}
