@@ -5,6 +5,7 @@ import type { FinanceJobs } from './finance';
 import type { MatrixJobs } from './matrix';
 import type { NumberTheoryJobs } from './number-theory';
 import type { RsaJobs } from './rsa';
+import type { SequencesJobs } from './sequences';
 
 /** Every job the engine runs, by name. Inputs, partials and outputs are plain JSON. */
 export type Jobs = CalculatorJobs &
@@ -12,7 +13,8 @@ export type Jobs = CalculatorJobs &
   CollatzJobs &
   FinanceJobs &
   MatrixJobs &
-  NumberTheoryJobs;
+  NumberTheoryJobs &
+  SequencesJobs;
 
 export type JobType = keyof Jobs;
 export type JobInput<T extends JobType> = Jobs[T]['input'];

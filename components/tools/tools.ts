@@ -20,4 +20,10 @@ export const TOOLS: readonly Tool[] = [
   { id: 'finance', href: '/tools/finance', icon: 'bank-outline', sample: 'P(1 + r/m)^mt' },
   { id: 'numberTheory', href: '/tools/number-theory', icon: 'family-tree', sample: '7 · 11 · 13' },
   { id: 'grapher', href: '/tools/grapher', icon: 'chart-bell-curve', sample: 'y = f(x)' },
+  {
+    id: 'sequences',
+    href: '/tools/sequences',
+    icon: 'format-list-numbered',
+    sample: '1, 1, 2, 3, 5, 8',
+  },
 ];

@@ -1,3 +1,4 @@
+import type { SequenceName } from '@/types/sequences';
 import { CalcError } from '@/utils/errors';
 import * as Z from '@/utils/integer';
 import type { Integer } from '@/utils/integer';
@@ -9,8 +10,6 @@ export * from './sizes';
 
 export const catalan = (n: number): Integer =>
   Z.div(Z.binomial(Z.fromNumber(2 * n), n), Z.fromNumber(n + 1));
-
-export type SequenceName = 'fibonacci' | 'catalan' | 'bell' | 'factorial';
 
 /** The largest index that the Sequences tool takes. */
 export const MAX_INDEX: Record<SequenceName, number> = {

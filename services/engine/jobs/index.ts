@@ -7,6 +7,7 @@ import { financeHandlers } from './finance';
 import { matrixHandlers } from './matrix';
 import { numberTheoryHandlers } from './number-theory';
 import { rsaHandlers } from './rsa';
+import { sequencesHandlers } from './sequences';
 
 /** One handler for each job in types/jobs.ts, one file for each feature. */
 export const handlers: Handlers<JobType> = {
@@ -16,4 +17,5 @@ export const handlers: Handlers<JobType> = {
   ...matrixHandlers,
   ...rsaHandlers,
   ...numberTheoryHandlers,
+  ...sequencesHandlers,
 };

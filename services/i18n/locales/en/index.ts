@@ -10,6 +10,7 @@ import { number } from './number';
 import { numberTheory } from './number-theory';
 import { rsa } from './rsa';
 import { scan } from './scan';
+import { sequences } from './sequences';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
@@ -32,4 +33,5 @@ export const en = {
   tools,
   widget,
   numberTheory,
+  sequences,
 };

@@ -6,4 +6,5 @@ export const tools = {
   finance: { name: 'Finance', summary: 'Compound interest and loans, to the cent' },
   numberTheory: { name: 'Number Theory', summary: 'Prime factors, totient and primality' },
   grapher: { name: 'Grapher', summary: 'Plot up to four functions of x' },
+  sequences: { name: 'Sequences', summary: 'Fibonacci, Catalan, Bell and factorials' },
 };

@@ -12,6 +12,7 @@ import { number } from './number';
 import { numberTheory } from './number-theory';
 import { rsa } from './rsa';
 import { scan } from './scan';
+import { sequences } from './sequences';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
@@ -34,4 +35,5 @@ export const it: Translation<typeof en> = {
   tools,
   widget,
   numberTheory,
+  sequences,
 };

@@ -9,4 +9,5 @@ export const tools: Translation<typeof english> = {
   finance: { name: 'Finanza', summary: 'Interesse composto e prestiti, al centesimo' },
   numberTheory: { name: 'Teoria dei numeri', summary: 'Fattori primi, toziente e primalità' },
   grapher: { name: 'Grafici', summary: 'Disegna fino a quattro funzioni di x' },
+  sequences: { name: 'Successioni', summary: 'Fibonacci, Catalan, Bell e fattoriali' },
 };

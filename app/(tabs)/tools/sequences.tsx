@@ -1,0 +1,1 @@
+export { SequencesScreen as default } from '@/components/sequences/SequencesScreen';
