@@ -1,4 +1,5 @@
 import type { CollatzErrorCode } from './collatz';
+import type { DiffieHellmanErrorCode } from './diffie-hellman';
 import type { GrapherErrorCode } from './grapher';
 import type { NumberTheoryErrorCode } from './number-theory';
 
@@ -61,7 +62,8 @@ export type ErrorCode =
   | GrapherErrorCode
   | MatrixErrorCode
   | FinanceErrorCode
-  | NumberTheoryErrorCode;
+  | NumberTheoryErrorCode
+  | DiffieHellmanErrorCode;
 
 export interface Failure {
   code: ErrorCode;

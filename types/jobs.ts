@@ -1,5 +1,6 @@
 import type { CalculatorJobs } from './calculator-jobs';
 import type { CollatzJobs } from './collatz';
+import type { DiffieHellmanJobs } from './diffie-hellman';
 import type { Failure } from './errors';
 import type { FinanceJobs } from './finance';
 import type { MatrixJobs } from './matrix';
@@ -14,7 +15,8 @@ export type Jobs = CalculatorJobs &
   FinanceJobs &
   MatrixJobs &
   NumberTheoryJobs &
-  SequencesJobs;
+  SequencesJobs &
+  DiffieHellmanJobs;
 
 export type JobType = keyof Jobs;
 export type JobInput<T extends JobType> = Jobs[T]['input'];

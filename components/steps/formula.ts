@@ -65,6 +65,9 @@ const WORDS = {
   '′': 'prime',
   'φ(n)': 'phi',
   'λ(n)': 'lambda',
+  // Aloud, these would be mistaken for a and b.
+  A: 'capitalA',
+  B: 'capitalB',
   mod: 'mod',
   gcd: 'gcd',
   lcm: 'lcm',

@@ -26,4 +26,10 @@ export const TOOLS: readonly Tool[] = [
     icon: 'format-list-numbered',
     sample: '1, 1, 2, 3, 5, 8',
   },
+  {
+    id: 'diffieHellman',
+    href: '/tools/diffie-hellman',
+    icon: 'swap-horizontal',
+    sample: 'K = g^ab mod p',
+  },
 ];

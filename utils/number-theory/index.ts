@@ -6,6 +6,8 @@ export {
   PROVED_BELOW,
   testPrimality,
 } from './primality';
-export { nextPrime, searchPrime, sieveLimit, type Fate } from './prime-search';
+export { nextPrime, searchPrime, type Fate } from './prime-search';
 export { randomBetween, randomBits, type Random } from './random';
+export { safePrime } from './safe-prime';
+export { sieveLimit } from './sieve';
 export { TRIAL_DIVISION_LIMIT } from './small-primes';

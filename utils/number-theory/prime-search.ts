@@ -3,32 +3,15 @@
  * multiples from a whole window of candidates, so only about one in ten costs a modular power.
  */
 import * as Z from '@/utils/integer';
-import { spend, withProgress } from '@/utils/meter';
+import { withProgress } from '@/utils/meter';
 
 import { DEFAULT_ROUNDS, findWitness, isProbablePrime } from './primality';
 import type { Random } from './random';
+import { sieveLimit, sieveWindow } from './sieve';
 import { smallPrimes, TRIAL_DIVISION_LIMIT } from './small-primes';
 
 /** What became of a candidate: its least small factor, a witness against it, or neither. */
 export type Fate = { factor: number } | { witness: Z.Integer } | 'prime';
-
-/** How far to sieve: deeper pays while a remainder costs less than the powers that it saves. */
-export function sieveLimit(bits: number): number {
-  return Math.min(2 ** Math.ceil(Math.log2((bits * bits) / 4)), TRIAL_DIVISION_LIMIT);
-}
-
-/** Entry i is the least of the odd `primes` that divides start + 2i, or 0. */
-function sieveWindow(start: Z.Integer, size: number, primes: Uint32Array): Uint32Array {
-  const remainders = Z.remainders(start, primes);
-  const factors = new Uint32Array(size);
-  spend(3 * primes.length + 5 * size);
-  for (let at = primes.length - 1; at >= 0; at--) {
-    const prime = primes[at];
-    const gap = remainders[at] && prime - remainders[at];
-    for (let i = (gap % 2 ? gap + prime : gap) / 2; i < size; i += prime) factors[i] = prime;
-  }
-  return factors;
-}
 
 /**
  * The least probable prime ≥ `start`, which is odd and above the trial division limit.
@@ -45,7 +28,7 @@ export function searchPrime(
   // The length of the search is not known, so the tests inside it report no progress.
   return withProgress(() => {
     for (let first = start; ; first = Z.add(first, Z.fromNumber(2 * size))) {
-      const factors = sieveWindow(first, size, primes);
+      const factors = sieveWindow(first, 2, size, primes);
       for (let i = 0; i < size; i++) {
         if (factors[i]) {
           observe?.({ factor: factors[i] });

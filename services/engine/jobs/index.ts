@@ -3,6 +3,7 @@ import type { JobType } from '@/types/jobs';
 import { calculatorHandlers } from './calculator';
 import { collatzHandlers } from './collatz';
 import type { Handlers } from './context';
+import { diffieHellmanHandlers } from './diffie-hellman';
 import { financeHandlers } from './finance';
 import { matrixHandlers } from './matrix';
 import { numberTheoryHandlers } from './number-theory';
@@ -18,4 +19,5 @@ export const handlers: Handlers<JobType> = {
   ...rsaHandlers,
   ...numberTheoryHandlers,
   ...sequencesHandlers,
+  ...diffieHellmanHandlers,
 };

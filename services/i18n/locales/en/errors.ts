@@ -35,6 +35,13 @@ export const errors = {
     'The operation at position {{position}} takes whole numbers only, so it has no curve in x',
   beyondPlot: 'The number at position {{position}} is too large or too small to plot',
   functionTooLong: 'A function can be at most 500 characters long',
+  modulusTooSmall: 'p must be a prime of 5 or more, to leave room for g',
+  modulusTooLong: 'p has more than 8,192 bits, the most that this tool takes',
+  modulusComposite: 'p is not prime. Type a prime, or generate one.',
+  generatorOutOfRange: 'g must be greater than 1 and less than p − 1',
+  secretOutOfRange: 'A secret must be greater than 1 and less than p − 1',
+  weakPublicValue:
+    'This secret makes the public value 1, g or p − 1, so anyone could tell the key. Choose another.',
   notInteger: 'A whole number is needed here',
   notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',
   undetermined:

@@ -1,6 +1,7 @@
 import { calculator } from './calculator';
 import { collatz } from './collatz';
 import { common } from './common';
+import { diffieHellman } from './diffie-hellman';
 import { errors } from './errors';
 import { finance } from './finance';
 import { grapher } from './grapher';
@@ -34,4 +35,5 @@ export const en = {
   widget,
   numberTheory,
   sequences,
+  diffieHellman,
 };

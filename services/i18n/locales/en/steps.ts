@@ -31,6 +31,8 @@ export const steps = {
     phi: 'phi of n',
     lambda: 'lambda of n',
     prime: 'prime',
+    capitalA: 'capital A',
+    capitalB: 'capital B',
     long: 'a number of {{digits, grouped}} digits that starts with {{head}}',
   },
 };

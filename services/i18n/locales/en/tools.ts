@@ -7,4 +7,5 @@ export const tools = {
   numberTheory: { name: 'Number Theory', summary: 'Prime factors, totient and primality' },
   grapher: { name: 'Grapher', summary: 'Plot up to four functions of x' },
   sequences: { name: 'Sequences', summary: 'Fibonacci, Catalan, Bell and factorials' },
+  diffieHellman: { name: 'Diffie-Hellman', summary: 'Agree on a secret key in public' },
 };

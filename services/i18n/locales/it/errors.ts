@@ -37,6 +37,13 @@ export const errors: typeof english = {
   beyondPlot:
     'Il numero alla posizione {{position}} è troppo grande o troppo piccolo per il grafico',
   functionTooLong: 'Una funzione può avere al massimo 500 caratteri',
+  modulusTooSmall: 'p deve essere un primo da 5 in su, per lasciare spazio a g',
+  modulusTooLong: 'p supera gli 8.192 bit, il massimo per questo strumento',
+  modulusComposite: 'p non è primo. Digita un numero primo, oppure generane uno.',
+  generatorOutOfRange: 'g deve essere maggiore di 1 e minore di p − 1',
+  secretOutOfRange: 'Un segreto deve essere maggiore di 1 e minore di p − 1',
+  weakPublicValue:
+    'Con questo segreto il valore pubblico è 1, g oppure p − 1, e chiunque ricaverebbe la chiave. Scegline un altro.',
   notInteger: 'Qui serve un numero intero',
   notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
   undetermined:

@@ -3,6 +3,7 @@ import type { Translation } from '../../translation';
 import { calculator } from './calculator';
 import { collatz } from './collatz';
 import { common } from './common';
+import { diffieHellman } from './diffie-hellman';
 import { errors } from './errors';
 import { finance } from './finance';
 import { grapher } from './grapher';
@@ -36,4 +37,5 @@ export const it: Translation<typeof en> = {
   widget,
   numberTheory,
   sequences,
+  diffieHellman,
 };

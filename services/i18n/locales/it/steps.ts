@@ -34,6 +34,8 @@ export const steps: Translation<typeof english> = {
     phi: 'fi di n',
     lambda: 'lambda di n',
     prime: 'primo',
+    capitalA: 'A maiuscola',
+    capitalB: 'B maiuscola',
     long: 'un numero di {{digits, grouped}} cifre che inizia con {{head}}',
   },
 };

@@ -10,4 +10,5 @@ export const tools: Translation<typeof english> = {
   numberTheory: { name: 'Teoria dei numeri', summary: 'Fattori primi, toziente e primalità' },
   grapher: { name: 'Grafici', summary: 'Disegna fino a quattro funzioni di x' },
   sequences: { name: 'Successioni', summary: 'Fibonacci, Catalan, Bell e fattoriali' },
+  diffieHellman: { name: 'Diffie-Hellman', summary: 'Concorda in pubblico una chiave segreta' },
 };

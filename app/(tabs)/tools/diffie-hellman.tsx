@@ -1,0 +1,1 @@
+export { DiffieHellmanScreen as default } from '@/components/diffie-hellman/DiffieHellmanScreen';
