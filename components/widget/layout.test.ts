@@ -25,3 +25,8 @@ test('every character is drawn inside a widget of any allowed size', () => {
     }),
   );
 });
+
+test('a short result shrinks to stay on one line', () => {
+  const snapshot = { expression: '1234×5678', resultPreview: '= 7,006,652', note: '', spoken: '' };
+  expect(layOut(snapshot, 148, 148).result).toEqual({ text: '= 7,006,652', lines: 1, size: 18 });
+});
