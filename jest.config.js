@@ -21,6 +21,10 @@ module.exports = {
       ...shared,
       displayName: 'app',
       preset: 'jest-expo',
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        '^(d3-[a-z-]+|internmap)$': '<rootDir>/node_modules/$1/dist/$1.min.js',
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/{components,services}/**/*.test.{ts,tsx}'],
       setupFiles: ['<rootDir>/scripts/jest/setup-logic.ts', '<rootDir>/scripts/jest/setup-app.ts'],
