@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     favicon: './assets/icon/favicon.png',
     themeColor: PRUSSIAN_BLUE,
   },
+  // The European Central Bank's daily rates. docs/converter.md has the shape of the reply.
+  extra: { ratesUrl: 'https://api.frankfurter.dev/v1/latest' },
   plugins: [
     'expo-router',
     'expo-font',

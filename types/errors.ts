@@ -1,6 +1,7 @@
 import type { CollatzErrorCode } from './collatz';
 import type { DiffieHellmanErrorCode } from './diffie-hellman';
 import type { GrapherErrorCode } from './grapher';
+import type { ConverterErrorCode } from './converter';
 import type { NumberTheoryErrorCode } from './number-theory';
 
 /** Why a calculation failed. Only the screen turns a code into words. */
@@ -60,6 +61,7 @@ export type ErrorCode =
   | ExpressionErrorCode
   | CollatzErrorCode
   | GrapherErrorCode
+  | ConverterErrorCode
   | MatrixErrorCode
   | FinanceErrorCode
   | NumberTheoryErrorCode

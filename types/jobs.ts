@@ -1,6 +1,7 @@
 import type { CalculatorJobs } from './calculator-jobs';
 import type { CollatzJobs } from './collatz';
 import type { DiffieHellmanJobs } from './diffie-hellman';
+import type { ConverterJobs } from './converter';
 import type { Failure } from './errors';
 import type { FinanceJobs } from './finance';
 import type { MatrixJobs } from './matrix';
@@ -10,13 +11,14 @@ import type { SequencesJobs } from './sequences';
 
 /** Every job the engine runs, by name. Inputs, partials and outputs are plain JSON. */
 export type Jobs = CalculatorJobs &
-  RsaJobs &
   CollatzJobs &
+  DiffieHellmanJobs &
+  ConverterJobs &
   FinanceJobs &
   MatrixJobs &
   NumberTheoryJobs &
-  SequencesJobs &
-  DiffieHellmanJobs;
+  RsaJobs &
+  SequencesJobs;
 
 export type JobType = keyof Jobs;
 export type JobInput<T extends JobType> = Jobs[T]['input'];

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** What a closed Select shows, where the label is too long for it. */
+  shortLabel?: string;
   spokenLabel?: string;
   testID?: string;
 }

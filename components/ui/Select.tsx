@@ -43,7 +43,7 @@ export function Select<Value extends string | number>({
           { borderColor: colors.line, backgroundColor: colors.surface },
         ]}
       >
-        <Text style={styles.text}>{chosen?.label}</Text>
+        <Text style={styles.text}>{chosen?.shortLabel ?? chosen?.label}</Text>
         <Icon name="chevron-down" tone="muted" />
       </Touchable>
       <Dialog

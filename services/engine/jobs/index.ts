@@ -4,6 +4,7 @@ import { calculatorHandlers } from './calculator';
 import { collatzHandlers } from './collatz';
 import type { Handlers } from './context';
 import { diffieHellmanHandlers } from './diffie-hellman';
+import { converterHandlers } from './converter';
 import { financeHandlers } from './finance';
 import { matrixHandlers } from './matrix';
 import { numberTheoryHandlers } from './number-theory';
@@ -14,6 +15,7 @@ import { sequencesHandlers } from './sequences';
 export const handlers: Handlers<JobType> = {
   ...calculatorHandlers,
   ...collatzHandlers,
+  ...converterHandlers,
   ...financeHandlers,
   ...matrixHandlers,
   ...rsaHandlers,

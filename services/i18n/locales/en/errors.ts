@@ -42,6 +42,9 @@ export const errors = {
   secretOutOfRange: 'A secret must be greater than 1 and less than p − 1',
   weakPublicValue:
     'This secret makes the public value 1, g or p − 1, so anyone could tell the key. Choose another.',
+  belowAbsoluteZero: 'That is below absolute zero: 0 K, −273.15 °C or −459.67 °F',
+  otherCurrency: 'The amount is in another currency. Choose it under From, or remove its sign.',
+  valueTooLong: 'Enter a value of at most 20,000 digits',
   notInteger: 'A whole number is needed here',
   notExact: 'An exact number is needed here, such as 2, 0.5 or 1/3',
   undetermined:

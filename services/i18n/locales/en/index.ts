@@ -2,6 +2,8 @@ import { calculator } from './calculator';
 import { collatz } from './collatz';
 import { common } from './common';
 import { diffieHellman } from './diffie-hellman';
+import { converter } from './converter';
+import { currencies } from './currencies';
 import { errors } from './errors';
 import { finance } from './finance';
 import { grapher } from './grapher';
@@ -15,12 +17,15 @@ import { sequences } from './sequences';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
+import { units } from './units';
 import { widget } from './widget';
 
 export const en = {
   calculator,
   collatz,
   common,
+  converter,
+  currencies,
   errors,
   finance,
   grapher,
@@ -32,6 +37,7 @@ export const en = {
   settings,
   steps,
   tools,
+  units,
   widget,
   numberTheory,
   sequences,

@@ -44,6 +44,10 @@ export const errors: typeof english = {
   secretOutOfRange: 'Un segreto deve essere maggiore di 1 e minore di p − 1',
   weakPublicValue:
     'Con questo segreto il valore pubblico è 1, g oppure p − 1, e chiunque ricaverebbe la chiave. Scegline un altro.',
+  belowAbsoluteZero: 'Il valore è sotto lo zero assoluto: 0 K, −273,15 °C o −459,67 °F',
+  otherCurrency:
+    'L’importo è in un’altra valuta. Sceglila nel campo «Da», oppure togli il simbolo.',
+  valueTooLong: 'Inserisci un valore di al massimo 20.000 cifre',
   notInteger: 'Qui serve un numero intero',
   notExact: 'Qui serve un numero esatto, come 2, 0,5 o 1/3',
   undetermined:

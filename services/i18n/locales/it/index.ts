@@ -4,6 +4,8 @@ import { calculator } from './calculator';
 import { collatz } from './collatz';
 import { common } from './common';
 import { diffieHellman } from './diffie-hellman';
+import { converter } from './converter';
+import { currencies } from './currencies';
 import { errors } from './errors';
 import { finance } from './finance';
 import { grapher } from './grapher';
@@ -17,12 +19,15 @@ import { sequences } from './sequences';
 import { settings } from './settings';
 import { steps } from './steps';
 import { tools } from './tools';
+import { units } from './units';
 import { widget } from './widget';
 
 export const it: Translation<typeof en> = {
   calculator,
   collatz,
   common,
+  converter,
+  currencies,
   errors,
   finance,
   grapher,
@@ -34,6 +39,7 @@ export const it: Translation<typeof en> = {
   settings,
   steps,
   tools,
+  units,
   widget,
   numberTheory,
   sequences,
