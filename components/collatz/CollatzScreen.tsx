@@ -1,57 +1,33 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge, JobState, TimeTaken, typed, useJob } from '@/components/engine';
-import { NumberField, ValueView } from '@/components/number';
-import { space } from '@/components/theme';
-import {
-  Button,
-  Chip,
-  Column,
-  EmptyState,
-  Notice,
-  Row,
-  Rule,
-  Screen,
-  Sheet,
-  Text,
-  useReducedMotion,
-} from '@/components/ui';
+import { ConfirmLarge, JobState, typed, useCompute } from '@/components/engine';
+import { NumberField } from '@/components/number';
+import { Button, EmptyState, ExampleChips, Notice, Reveal, Screen } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { useTranslation } from '@/services/i18n';
-import { useLocale, useSettings } from '@/services/settings';
-import { formatCount } from '@/utils/format';
+import { useSettings } from '@/services/settings';
 
 import { Player } from './Player';
+import { RunSheet } from './RunSheet';
 
 const EXAMPLES = ['27', '837799', '2^1000-1'];
 
 export function CollatzScreen(): ReactElement {
   const { t } = useTranslation();
-  const locale = useLocale();
-  const animated = !useReducedMotion();
   const maximum = useSettings((settings) => settings.maxDigits);
-  const job = useJob('collatz', { inline: true });
+  const job = useCompute('collatz');
   const [text, setText] = useState('');
-  /** Counts the runs, so that each plays from its start. */
-  const [serial, setSerial] = useState(0);
   const scroll = useRef<ScrollView>(null);
-  const shownSerial = useRef(0);
   const { output, failure, ms = 0 } = job;
+  const started = job.state !== 'idle' && job.state !== 'needsConfirmation' && !failure?.field;
 
   async function run(start: string, maxDigits?: number): Promise<void> {
     setText(start);
-    setSerial(serial + 1);
     const outcome = await job.start({ start: typed(start), maxDigits });
     if (outcome.state !== 'done') return;
-    Keyboard.dismiss();
     const { reachedOne, steps } = outcome.output;
     announce(t(reachedOne ? 'collatz.reached' : 'collatz.stopped', { count: steps }));
-  }
-
-  function bringIntoView(top: number): void {
-    if (shownSerial.current !== serial) scroll.current?.scrollTo({ y: top - space.sm, animated });
-    shownSerial.current = serial;
   }
 
   return (
@@ -75,59 +51,25 @@ export function CollatzScreen(): ReactElement {
         testID="collatz-run"
         onPress={() => void run(text, maximum)}
       />
-      <JobState job={job} />
-      {output && (
-        <Column
-          key={serial}
-          $gap="lg"
-          onLayout={(event) => bringIntoView(event.nativeEvent.layout.y)}
-        >
-          {!output.reachedOne && (
+      {started ? (
+        <Reveal key={`${job.presses} ${job.state}`} scrollRef={scroll}>
+          <JobState job={job} />
+          {output && !output.reachedOne && (
             <Notice
               message={t('collatz.stopped', { count: output.steps })}
               testID="collatz-stopped"
             />
           )}
-          <Player {...output} />
-          <Sheet>
-            <Row $wrap $justify="space-between" accessible>
-              <Text variant="label" tone="muted">
-                {t('collatz.steps')}
-              </Text>
-              <Text variant="numberLarge" testID="collatz-steps">
-                {formatCount(output.steps, locale)}
-              </Text>
-            </Row>
-            <Rule />
-            <Column $gap="xs">
-              <Text variant="label" tone="muted">
-                {t(output.reachedOne ? 'collatz.peakAt' : 'collatz.peakSoFarAt', {
-                  step: output.peakStep,
-                })}
-              </Text>
-              <ValueView value={output.peak} name={t('collatz.peak')} testID="collatz-peak" />
-            </Column>
-            <TimeTaken ms={ms} />
-          </Sheet>
-        </Column>
-      )}
-      {!output && job.state !== 'running' && (
+          {output && <Player {...output} />}
+          {output && <RunSheet run={output} ms={ms} />}
+        </Reveal>
+      ) : (
         <EmptyState
           icon="chart-line-variant"
           title={t('collatz.intro.title')}
           message={t('collatz.intro.message')}
         >
-          <Row $wrap $gap="sm">
-            {EXAMPLES.map((example) => (
-              <Chip
-                key={example}
-                mono
-                label={example}
-                spokenLabel={t('collatz.example', { example })}
-                onPress={() => void run(example)}
-              />
-            ))}
-          </Row>
+          <ExampleChips expressions={EXAMPLES} onChoose={run} />
         </EmptyState>
       )}
       <ConfirmLarge

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NumberField } from '@/components/number';
 import { space } from '@/components/theme';
-import { Button, Chip, Column, Icon, IconButton, Row, Touchable } from '@/components/ui';
+import { Button, Column, ExampleChips, Icon, IconButton, Touchable } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
 import { addFunction, editFunction, MAX_FUNCTIONS, removeFunction } from './store';
@@ -68,17 +68,10 @@ export const FunctionList = memo(function FunctionList({ entries }: { entries: E
         <FunctionField key={entry.id} entry={entry} removable={entries.length > 1} />
       ))}
       {entries.every(({ expression }) => !expression) && (
-        <Row $wrap $gap="sm">
-          {EXAMPLES.map((example) => (
-            <Chip
-              key={example}
-              mono
-              label={example}
-              spokenLabel={t('grapher.example', { example })}
-              onPress={() => editFunction(entries[0].id, { expression: example, visible: true })}
-            />
-          ))}
-        </Row>
+        <ExampleChips
+          expressions={EXAMPLES}
+          onChoose={(expression) => editFunction(entries[0].id, { expression, visible: true })}
+        />
       )}
       {entries.length < MAX_FUNCTIONS && (
         <Button icon="plus" label={t('grapher.add')} testID="add-function" onPress={addFunction} />

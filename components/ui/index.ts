@@ -4,6 +4,7 @@ export { Chip } from './Chip';
 export { ConfirmDialog, Dialog } from './Dialog';
 export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
+export { ExampleChips } from './ExampleChips';
 export { Icon, type IconName } from './Icon';
 export { JobStatus } from './JobStatus';
 export { Column, Frame, Row, Rule } from './layout';

@@ -6,7 +6,6 @@
  */
 import type { CollatzPath, CollatzPoint } from '@/types/collatz';
 import { CalcError } from '@/utils/errors';
-import { isLong } from '@/utils/format/shorten';
 import * as Z from '@/utils/integer';
 import type { Integer } from '@/utils/integer';
 import { spend, withProgress } from '@/utils/meter';
@@ -18,7 +17,9 @@ export const MAX_STEPS = 1_000_000;
 
 /** Values jump while they are longer than this, and no jump takes them below half of it. */
 const SHORT_BITS = 256;
-const STEP_COST = 1000;
+/** A trace holds the digits of values that fit a line. */
+const SHOWN_DIGITS = 26;
+const STEP_COST = 2000;
 /** What a typical run takes for each digit of its start; only the progress bar relies on it. */
 const STEPS_PER_DIGIT = 24;
 const LOG_2 = Math.log10(2);
@@ -40,8 +41,8 @@ export interface CollatzRun extends CollatzPath {
 const roughBits = (n: Integer): number => Math.floor(Z.log10(n) / LOG_2);
 
 function pointAt(step: number, n: Integer): CollatzPoint {
-  const digits = roughBits(n) < SHORT_BITS ? Z.toString(n) : undefined;
-  return { step, log10: Z.log10(n), digits: digits && !isLong(digits) ? digits : undefined };
+  const log10 = Z.log10(n);
+  return log10 < SHOWN_DIGITS ? { step, log10, digits: Z.toString(n) } : { step, log10 };
 }
 
 const scaled = (n: Integer, triplings: number, halvings: number): Integer =>

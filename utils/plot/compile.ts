@@ -24,8 +24,10 @@ export interface Compiled extends Curve {
 
 /** It bounds both the work of a frame and the depth of the closures. */
 const MAX_LENGTH = 500;
-/** `y =`, `y2 =`, `f(x) =`, `g(x) :=` */
-const LEFT_SIDE = /^\s*[a-wyz][\d₀-₉]*\s*(\(\s*x\s*\))?\s*:?=/i;
+/** `y =`, `y2 =`, `g(x) :=`, `y = f(x) =` */
+const LEFT_SIDE = /^(\s*[a-wyz][\d₀-₉]*\s*(\(\s*x\s*\)\s*)?:?=)+/i;
+/** The italic letters of an equation editor, such as 𝑥. Each takes two places in the text. */
+const MATH_LETTER = /\ud835[\udc00-\udfcb]/g;
 
 const X: Curve = { at: (x) => x, over: (x) => x };
 
@@ -97,7 +99,8 @@ function buildOperation({ name, position, operands }: OperationNode, random: Ran
 /** Throws CalcError, with a position in `text`. */
 export function compile(text: string, locale: Locale, random: Random): Compiled {
   if (text.length > MAX_LENGTH) throw new CalcError('functionTooLong');
-  const rightSide = foldCharacters(text).replace(LEFT_SIDE, (left) => ' '.repeat(left.length));
+  const plain = text.replace(MATH_LETTER, (letter) => `${letter.normalize('NFKC')} `);
+  const rightSide = foldCharacters(plain).replace(LEFT_SIDE, (left) => ' '.repeat(left.length));
   const { tree, reading } = parse(rightSide, locale, { variables: ['x'] });
   return { ...briefly(() => build(tree, random)), tree, reading: reading?.trim() };
 }

@@ -2,7 +2,6 @@ export const collatz = {
   start: 'Start value',
   hint: 'A whole number from 1 up, or an expression',
   run: 'Follow the path',
-  example: 'Start from {{example}}',
   intro: {
     title: 'Does it always reach 1?',
     message:

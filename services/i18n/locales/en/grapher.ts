@@ -5,7 +5,6 @@ export const grapher = {
   show: 'Show {{name}}',
   remove: 'Remove {{name}}',
   add: 'Add a function',
-  example: 'Plot {{example}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   reset: 'Reset the view',

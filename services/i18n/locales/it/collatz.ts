@@ -5,7 +5,6 @@ export const collatz: Translation<typeof english> = {
   start: 'Valore iniziale',
   hint: 'Un intero da 1 in su, o un’espressione',
   run: 'Segui il percorso',
-  example: 'Parti da {{example}}',
   intro: {
     title: 'Si arriva sempre a 1?',
     message:

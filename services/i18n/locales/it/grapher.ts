@@ -8,7 +8,6 @@ export const grapher: Translation<typeof english> = {
   show: 'Mostra {{name}}',
   remove: 'Rimuovi {{name}}',
   add: 'Aggiungi una funzione',
-  example: 'Disegna {{example}}',
   zoomIn: 'Ingrandisci',
   zoomOut: 'Riduci',
   reset: 'Ripristina la vista',
