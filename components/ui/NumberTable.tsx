@@ -18,6 +18,9 @@ interface NumberTableProps {
   testID?: string;
 }
 
+/** In cells' characters. Titles are condensed, but a few wide letters can be as broad as digits. */
+const titleWidth = ({ length }: string): number => Math.max(Math.min(length, 6), (length * 2) / 3);
+
 /** A table whose rows are numbered from 1 and whose columns fit their cells. */
 export function NumberTable({ headings, rows, ...table }: NumberTableProps): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +35,7 @@ export function NumberTable({ headings, rows, ...table }: NumberTableProps): Rea
   );
   const columns = headings.map((heading, at) => ({
     ...heading,
-    characters: Math.max(widths[at], heading.title.length),
+    characters: Math.max(widths[at], titleWidth(heading.title)),
   }));
   const character = typeScale.numberSmall.size * MONO_ADVANCE * fontScale;
   const needed = columns.reduce(

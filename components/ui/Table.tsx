@@ -81,14 +81,18 @@ export function Table({
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
         <View role="table" aria-label={label} aria-rowcount={rowCount + 1} style={styles.grow}>
           <View role="row" style={[styles.header, { backgroundColor: colors.raised }]}>
-            {columns.map(({ title }, at) => (
+            {columns.map(({ title, align }, at) => (
               <Text
                 key={at}
                 role="columnheader"
                 aria-label={names[at]}
                 variant="label"
                 keepCase
-                style={cellStyles[at]}
+                // A title may use the padding on its ragged side.
+                style={[
+                  cellStyles[at],
+                  align === 'left' ? { paddingRight: 0 } : { paddingLeft: 0 },
+                ]}
               >
                 {title}
               </Text>
