@@ -7,7 +7,7 @@ import { useTranslation } from '@/services/i18n';
 import type { MatrixName } from '@/types/matrix';
 import { cellId } from '@/utils/matrix';
 
-import { cellAfter, focusCell, registerCell } from './focus';
+import { cellAfter, registerCell, stepToCell } from './focus';
 import { setCell, useMatrices } from './store';
 
 /** The element that holds the reason for a bad cell. */
@@ -38,9 +38,12 @@ export const CellInput = memo(function CellInput({
   const text = useMatrices((inputs) => inputs[name].texts[row][column]);
   const [focused, setFocused] = useState(false);
   const id = cellId(name, row, column);
-  const register = useCallback((input: TextInput | null) => registerCell(id, input), [id]);
+  const register = useCallback(
+    (input: TextInput | null) => registerCell(name, row, column, input),
+    [name, row, column],
+  );
   const { fontFamily, fontSize } = type[variant];
-  const resting = focused ? colors.accentInk : 'transparent';
+  const ring = error ? colors.danger : focused ? colors.accentInk : 'transparent';
 
   return (
     <TextInput
@@ -52,7 +55,6 @@ export const CellInput = memo(function CellInput({
       cursorColor={colors.accentInk}
       keyboardAppearance={scheme}
       disableFullscreenUI
-      selectTextOnFocus
       returnKeyType="next"
       submitBehavior="submit"
       // The same, for react-native-web.
@@ -67,19 +69,20 @@ export const CellInput = memo(function CellInput({
       onBlur={() => setFocused(false)}
       onSubmitEditing={() => {
         const next = cellAfter(id);
-        if (next) focusCell(next);
+        if (next) stepToCell(next);
         else onFinish();
       }}
       onKeyPress={(event) => {
         const step = ROW_STEPS[event.nativeEvent.key];
         if (!step) return;
         event.preventDefault();
-        focusCell(cellId(name, row + step, column));
+        stepToCell(cellId(name, row + step, column));
       }}
       style={[
         styles.input,
         { fontFamily, fontSize, color: error ? colors.danger : colors.text },
-        { borderColor: error ? colors.danger : resting },
+        // The outline is a browser's own ring for the focus.
+        { borderColor: ring, outlineColor: ring },
       ]}
     />
   );
@@ -94,7 +97,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderWidth: 2 * size.line,
     textAlign: 'center',
-    // The border shows the focus, in the error's colour where there is one.
-    outlineWidth: 0,
   },
 });

@@ -9,7 +9,7 @@ import { cellId, MAX_SIZE, tabulate } from '@/utils/matrix';
 
 import { replaceMatrix } from './actions';
 import { CellInput } from './CellInput';
-import { MatrixSheet } from './MatrixSheet';
+import { MatrixSheet, SHORT_ENTRY } from './MatrixSheet';
 import { updateGrid, useMatrices, type Grid } from './store';
 
 interface MatrixEditorProps {
@@ -20,15 +20,14 @@ interface MatrixEditorProps {
   onFinish: () => void;
 }
 
-/** A column widens with its longest text between these lengths; longer text scrolls in its cell. */
-const NARROWEST = 4;
+/** A column widens with its longest text up to this length; longer text scrolls in its cell. */
 const WIDEST = 16;
 
 const SIZES = Array.from({ length: MAX_SIZE }, (_, at) => ({ value: at + 1, label: `${at + 1}` }));
 
 function columnLengths({ rows, columns, texts }: Grid): number[] {
   return tabulate(columns, rows, (j, i) => texts[i][j].length).map((lengths) =>
-    Math.min(Math.max(NARROWEST, ...lengths), WIDEST),
+    Math.min(Math.max(SHORT_ENTRY, ...lengths), WIDEST),
   );
 }
 

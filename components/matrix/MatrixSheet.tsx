@@ -17,6 +17,8 @@ interface MatrixSheetProps {
   testID: string;
 }
 
+/** The characters that a cell of 44 dp holds. */
+export const SHORT_ENTRY = 4;
 /** Up to this many columns are set in the larger type. */
 const FEW_COLUMNS = 4;
 /** The sheet may take this much of the page's margin, so eight cells of 44 dp fit in 360. */
@@ -36,9 +38,10 @@ export function MatrixSheet({
   const [room, setRoom] = useState(Infinity);
   const variant = characters.length <= FEW_COLUMNS ? 'number' : 'numberSmall';
   const advance = type[variant].fontSize * MONO_ADVANCE;
-  const widths = characters.map((count) =>
-    Math.max(size.control, Math.ceil(count * advance) + space.sm + size.line),
-  );
+  const widths = characters.map((count) => {
+    const padding = count > SHORT_ENTRY ? space.lg : space.sm;
+    return Math.max(size.control, Math.ceil(count * advance) + padding);
+  });
   const overflows = widths.reduce((sum, width) => sum + width) > room;
   const spare = useWindowDimensions().width - widths.length * size.control - 2 * size.line;
   const bleed = Math.min(Math.max(space.lg - spare / 2, 0), WIDEST_BLEED);

@@ -1,5 +1,6 @@
 import { copyWhole } from '@/components/number';
 import { notify } from '@/components/ui';
+import { announce } from '@/services/device/announce';
 import { i18n } from '@/services/i18n';
 import type { Cells, MatrixName } from '@/types/matrix';
 
@@ -11,7 +12,8 @@ export function replaceMatrix(name: MatrixName, cells: Cells, message: string): 
   updateGrid(name, gridOf(cells));
   const onPress = (): void => updateGrid(name, before);
   const undo = { label: i18n.t('common.undo'), testID: 'undo', onPress };
-  notify(message, { action: before.texts.flat().some(Boolean) ? undo : undefined });
+  if (before.texts.flat().some(Boolean)) notify(message, { action: undo });
+  else announce(message);
 }
 
 /** A line for each row and a tab between entries, as spreadsheets take it. */
