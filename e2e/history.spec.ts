@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { calculate, expectListed, expectSaved, expectShown, field } from './calculator-support';
@@ -8,14 +8,12 @@ import { expect, expectAccessible, openApp, test } from './support';
 const readCsv = (text: string) =>
   Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true });
 
-async function swipe(page: Page, index: number, distance: number): Promise<void> {
-  const { x, y, width } = (await row(page, index).boundingBox())!;
+/** Drags leftwards from near the right edge of `start`. */
+async function swipe(page: Page, start: Locator, distance: number): Promise<void> {
+  const { x, y, width } = (await start.boundingBox())!;
   await page.mouse.move(x + width - 20, y + 20);
   await page.mouse.down();
   await page.mouse.move(x + width - 20 - distance, y + 20, { steps: 12 });
-  // At rest, the distance alone decides.
-  await page.waitForTimeout(150);
-  await page.mouse.move(x + width - 21 - distance, y + 20);
   await page.mouse.up();
 }
 
@@ -96,17 +94,55 @@ test('an entry reopens exactly in another language and angle unit', async ({ pag
 
 test('a swipe deletes, a short one does nothing, and Undo restores', async ({ page }) => {
   await openHistory(page, ['1', '2', '3']);
-  await swipe(page, 0, 40);
-  await swipe(page, 1, 200);
+  await swipe(page, row(page, 0), 40);
+  await swipe(page, row(page, 1), 200);
   await expectListed(page, ['3', '1']);
   await page.getByTestId('undo').click();
   await expectListed(page, ['3', '2', '1']);
 
   await page.getByTestId('history-edit').click();
+  // A short drag that begins on a button does not press it.
+  await swipe(page, row(page, 1).getByTestId('delete'), 40);
   await page.getByRole('button', { name: 'Delete 3' }).click();
   await expectListed(page, ['2', '1']);
   await page.reload();
   await expectListed(page, ['2', '1']);
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, viewport: { width: 360, height: 480 } });
+
+  test('a finger deletes sideways and scrolls upwards', async ({ page, context }) => {
+    const session = await context.newCDPSession(page);
+    async function drag(right: number, down: number): Promise<void> {
+      for (let step = 0; step <= 10; step++) {
+        await session.send('Input.dispatchTouchEvent', {
+          type: step === 0 ? 'touchStart' : 'touchMove',
+          touchPoints: [{ x: 300 + (right * step) / 10, y: 200 + (down * step) / 10 }],
+        });
+      }
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }
+    await openHistory(page, ['1', '2', '3', '4', '5']);
+    await drag(-200, 10);
+    await expectListed(page, ['4', '3', '2', '1']);
+    await drag(-20, -120);
+    const scrolled = () => page.getByTestId('history-list').evaluate((list) => list.scrollTop);
+    await expect.poll(scrolled).toBeGreaterThan(50);
+    await expectListed(page, ['4', '3', '2', '1']);
+  });
+});
+
+test("a tool's result opens whole, as text", async ({ page }) => {
+  await openApp(page, '/tools/finance');
+  await page.getByTestId('finance-example').click();
+  await page.getByTestId('tab-history').click();
+  await row(page, 0).click();
+  const shown = await page.getByTestId('stored-result').textContent();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+  const [entry] = JSON.parse(await exported(page, 'json'));
+  expect(entry).toMatchObject({ kind: 'finance', resultDecimal: shown });
 });
 
 test('a result stored in part is marked everywhere, and reopens whole', async ({ page }) => {

@@ -1,12 +1,12 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useNumberStyle } from '@/components/number/useNumberStyle';
 import { useSpokenWords } from '@/components/number/useSpokenValue';
 import { space } from '@/components/theme';
 import { Badge, Frame, Icon, Row, Text, Touchable } from '@/components/ui';
 import { formatDateTime, useTranslation } from '@/services/i18n';
 import type { HistoryRow } from '@/types/history';
+import type { NumberStyle } from '@/utils/format';
 
 import { deleteWithUndo } from './actions';
 import { EntryTools } from './EntryTools';
@@ -15,6 +15,7 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface EntryRowProps {
   row: HistoryRow;
+  numberStyle: NumberStyle;
   editing: boolean;
   onOpen: (id: string) => void;
   onAddTag: (row: HistoryRow) => void;
@@ -22,15 +23,13 @@ interface EntryRowProps {
 
 export const EntryRow = memo(function EntryRow({
   row,
+  numberStyle: style,
   editing,
   onOpen,
   onAddTag,
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const style = useNumberStyle();
   const words = useSpokenWords();
-  // A browser ends a drag with a click, which must not open the entry.
-  const dragged = useRef(false);
   const { id, starred, tags, truncated } = row;
   const expression = expressionText(row, style);
   const time = formatDateTime(row.createdAt, style.locale);
@@ -47,7 +46,7 @@ export const EntryRow = memo(function EntryRow({
   ];
 
   return (
-    <SwipeToDelete onDelete={() => deleteWithUndo(id)} draggedRef={dragged}>
+    <SwipeToDelete onDelete={() => deleteWithUndo(id)}>
       <Frame testID="history-row">
         <Touchable
           testID="history-entry"
@@ -57,7 +56,7 @@ export const EntryRow = memo(function EntryRow({
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' && deleteWithUndo(id)
           }
-          onPress={() => dragged.current || onOpen(id)}
+          onPress={() => onOpen(id)}
           style={styles.entry}
         >
           <Row $gap="sm">
@@ -75,7 +74,7 @@ export const EntryRow = memo(function EntryRow({
           <Text variant="number" numberOfLines={3} testID="history-result">
             {resultText(row, style)}
           </Text>
-          <Row $wrap style={styles.details}>
+          <Row $wrap $gap="sm">
             <Text variant="small" tone="muted" style={styles.shrink}>
               {isLongNumber(row)
                 ? `${time} · ${t('number.digits', { count: row.digitCount })}`
@@ -101,7 +100,6 @@ export const EntryRow = memo(function EntryRow({
 
 const styles = StyleSheet.create({
   entry: { padding: space.md, gap: space.xs },
-  details: { columnGap: space.md, rowGap: space.xs },
   grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
 });

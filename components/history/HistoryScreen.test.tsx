@@ -6,7 +6,6 @@ import { clearHistory, saveText } from '@/services/history';
 import { HistoryScreen } from './HistoryScreen';
 
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 
 beforeEach(clearHistory);
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { useNumberStyle } from '@/components/number/useNumberStyle';
 import { space } from '@/components/theme';
 import { Column, IconButton, notify, Screen, Text } from '@/components/ui';
 import { openRecipe } from '@/services/calculator';
@@ -19,6 +20,7 @@ import { isFiltering, useHistoryList } from './useHistoryList';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
+  const numberStyle = useNumberStyle();
   const list = useHistoryList();
   const { rows, inside, tags } = list;
   const shown = useMemo(() => rows.concat(inside), [rows, inside]);
@@ -74,7 +76,13 @@ export function HistoryScreen(): ReactElement {
                 {t('history.inside')}
               </Text>
             )}
-            <EntryRow row={item} editing={editing} onOpen={open} onAddTag={setTagging} />
+            <EntryRow
+              row={item}
+              numberStyle={numberStyle}
+              editing={editing}
+              onOpen={open}
+              onAddTag={setTagging}
+            />
           </Column>
         )}
         ListHeaderComponent={
@@ -89,7 +97,8 @@ export function HistoryScreen(): ReactElement {
           ) : null
         }
         onEndReached={list.loadMore}
-        initialNumToRender={7}
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

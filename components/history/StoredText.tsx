@@ -12,7 +12,7 @@ const PART = /[^]{1,2000}(?:\n|$)|[^]{1,2000}/g;
 const partsOf = (text: string): string[] =>
   (text.match(PART) ?? []).map((part) => part.replace(/\n$/, ''));
 
-/** A tool's result that the Calculator cannot reopen, whole and as it was saved. */
+/** A tool's result that the Calculator cannot reopen, shown whole. */
 export function StoredText({
   entry,
   onClose,
@@ -24,7 +24,10 @@ export function StoredText({
   const title = t(`history.kind.${entry.kind}`);
   const [parts, firstOfResult] = useMemo(() => {
     const question = partsOf(entry.expression);
-    return [question.concat(partsOf(entry.resultDecimal)), question.length];
+    const { kind, resultDecimal } = entry;
+    // A matrix is saved on one line, as [[1, 2], [3, 4]].
+    const result = kind === 'matrix' ? resultDecimal.replaceAll('], [', '],\n [') : resultDecimal;
+    return [question.concat(partsOf(result)), question.length];
   }, [entry]);
   return (
     <Overlay label={title} onClose={onClose}>

@@ -6,10 +6,10 @@ export function reportFailedChange(): void {
   notify(i18n.t('history.notChanged'), { kind: 'error' });
 }
 
-/** Resolves to whether the entry went. Either way, a notice says so. */
-export async function deleteWithUndo(id: string): Promise<boolean> {
+/** Never rejects: a notice says whether the entry went. */
+export async function deleteWithUndo(id: string): Promise<void> {
   const restore = await deleteEntry(id).catch(reportFailedChange);
-  if (!restore) return false;
+  if (!restore) return;
   function undo(): void {
     restore?.().catch(() =>
       notify(i18n.t('history.notRestored'), {
@@ -21,5 +21,4 @@ export async function deleteWithUndo(id: string): Promise<boolean> {
   notify(i18n.t('history.deleted'), {
     action: { label: i18n.t('common.undo'), testID: 'undo', onPress: undo },
   });
-  return true;
 }

@@ -30,7 +30,7 @@ export function ClearHistory(): ReactElement {
         visible={asking}
         title={t('settings.clear.title')}
         message={t('settings.clear.message')}
-        confirmLabel={t('settings.clear.action')}
+        confirmLabel={t('settings.clear.confirm')}
         onConfirm={clear}
         onCancel={() => setAsking(false)}
       />

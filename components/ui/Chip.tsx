@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderWidth: size.line,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,13 +1,20 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { createQueue } from './queue';
-import { MIGRATIONS } from './schema';
+import { FILE_LAYOUT, MIGRATIONS } from './schema';
 import { createSignal } from './signal';
 
 /** The database is held by another tab, is from a newer release, or cannot be created. */
 export class HistoryUnavailable extends Error {}
 
 type Work<T> = (database: SQLiteDatabase) => Promise<T>;
+
+/**
+ * Without secure_delete, a deleted entry stays readable in the file until its space is reused. The
+ * cache, 8 MB at most, holds the rows of tens of thousands of entries between two searches.
+ */
+const CONNECTION_OPTIONS =
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = FAST; PRAGMA cache_size = -8192';
 
 // A transaction belongs to the whole connection, so only one caller may use it at a time.
 const enqueue = createQueue();
@@ -18,8 +25,7 @@ async function migrate(database: SQLiteDatabase): Promise<void> {
   const stored = await database.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
   const version = stored?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new Error(`Unknown schema version ${version}`);
-  // Deleting a million digits should give the space back, and this must precede the first table.
-  if (version === 0) await database.execAsync('PRAGMA auto_vacuum = FULL');
+  if (version === 0) await database.execAsync(FILE_LAYOUT);
   for (let next = version; next < MIGRATIONS.length; next++) {
     await database.withTransactionAsync(() =>
       database.execAsync(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`),
@@ -31,8 +37,7 @@ async function open(): Promise<SQLiteDatabase> {
   try {
     const database = await openDatabaseAsync('history.db');
     await migrate(database);
-    // Without secure_delete, a deleted entry stays readable in the file until its space is reused.
-    await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = FAST');
+    await database.execAsync(CONNECTION_OPTIONS);
     return database;
   } catch (cause) {
     throw new HistoryUnavailable('The history database did not open', { cause });

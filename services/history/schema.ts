@@ -1,6 +1,12 @@
 import { ELLIPSIS } from '@/utils/format';
 
 /**
+ * Set before the first table. Deleting a million digits gives the space back, and large pages make
+ * reading them a few dozen calls to the system, each of which is slow in a browser.
+ */
+export const FILE_LAYOUT = 'PRAGMA page_size = 32768; PRAGMA auto_vacuum = FULL';
+
+/**
  * Migration n takes a database from `user_version` n to n + 1. A released migration never
  * changes; docs/storage.md describes the result.
  */

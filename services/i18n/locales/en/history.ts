@@ -16,7 +16,7 @@ export const history = {
   truncated: 'Stored in part',
   empty: {
     title: 'No calculations yet',
-    message: 'Each result is saved here when you press “=”.',
+    message: 'Press “=” and the result is saved here.',
     action: 'Open the Calculator',
   },
   noMatch: { title: 'No matches', action: 'Clear filters' },

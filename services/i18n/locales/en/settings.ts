@@ -41,6 +41,7 @@ export const settings = {
     action: 'Clear history',
     title: 'Clear all history?',
     message: 'Every entry and tag will be deleted, starred entries too. This cannot be undone.',
+    confirm: 'Clear',
     done: 'History cleared',
     failed:
       'History could not be cleared. If the app is open in another tab, close that one and reload this one.',

@@ -19,10 +19,10 @@ export const history: Translation<typeof english> = {
   truncated: 'Salvato in parte',
   empty: {
     title: 'Ancora nessun calcolo',
-    message: 'Ogni risultato viene salvato qui quando premi “=”.',
+    message: 'Premi “=” e il risultato viene salvato qui.',
     action: 'Apri la Calcolatrice',
   },
-  noMatch: { title: 'Nessun risultato', action: 'Rimuovi i filtri' },
+  noMatch: { title: 'Nessuna voce trovata', action: 'Rimuovi i filtri' },
   unavailable: {
     title: 'Impossibile aprire la cronologia',
     browser:

@@ -45,6 +45,7 @@ export const settings: Translation<typeof english> = {
     title: 'Cancellare tutta la cronologia?',
     message:
       'Verranno eliminate tutte le voci e le etichette, anche i preferiti. Non si può annullare.',
+    confirm: 'Cancella',
     done: 'Cronologia cancellata',
     failed:
       'Impossibile cancellare la cronologia. Se l’app è aperta in un’altra scheda, chiudila e ricarica questa.',
