@@ -2,7 +2,6 @@ export * from './digits';
 export * from './double';
 export * from './factors';
 export * from './fit';
-export * from './money';
 export * from './pieces';
 export * from './rows';
 export * from './scroll-map';
