@@ -125,3 +125,12 @@ test('Android has the widget receiver, its fonts, and one widget library only', 
   expect(libraries).toContain('react-native-android-widget');
   expect(libraries).not.toContain('expo-widgets');
 });
+
+test("no other Android app can read the widget's picture", () => {
+  const library = 'node_modules/react-native-android-widget/android/src/main/java';
+  const drawing = read(`${library}/com/reactnativeandroidwidget/RNWidget.java`);
+  expect(drawing).toContain('setImageViewBitmap');
+  expect(drawing).not.toMatch(/setImageViewUri|= saveBitmapToDisk/);
+  expect(manifest()).toMatch(/<provider [^>]*RNWidgetImageProvider" tools:node="remove"/);
+  expect(manifest()).toContain('xmlns:tools=');
+});

@@ -3,6 +3,8 @@ const { mkdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
 const {
+  AndroidConfig,
+  withAndroidManifest,
   withDangerousMod,
   withEntitlementsPlist,
   withInfoPlist,
@@ -25,6 +27,17 @@ function withoutUnusedCapabilities(config) {
   });
   return withInfoPlist(config, (mod) => {
     mod.modResults.NSSupportsLiveActivities = false;
+    return mod;
+  });
+}
+
+/** It would serve the widget's picture to any app. scripts/patches hands it to the launcher. */
+function withoutPictureProvider(config) {
+  return withAndroidManifest(config, (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const name = 'com.reactnativeandroidwidget.RNWidgetImageProvider';
+    const others = (application.provider ?? []).filter(({ $ }) => $['android:name'] !== name);
+    application.provider = [...others, { $: { 'android:name': name, 'tools:node': 'remove' } }];
     return mod;
   });
 }
@@ -70,6 +83,7 @@ module.exports = (config) =>
   // A mod runs after those that are listed below it.
   withPlugins(config, [
     withoutUnusedCapabilities,
+    withoutPictureProvider,
     withIosPickerTexts,
     withAndroidPickerTexts,
     [
@@ -104,6 +118,8 @@ module.exports = (config) =>
             description: '@string/widget_about',
             minWidth: '180dp',
             minHeight: '110dp',
+            // Android limits the memory of a widget's pictures to that of one and a half screens.
+            maxResizeHeight: '240dp',
             targetCellWidth: 4,
             targetCellHeight: 2,
             resizeMode: 'horizontal|vertical',
