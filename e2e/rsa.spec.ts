@@ -3,6 +3,7 @@ import { checkPrimeSync } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, openApp, readClipboard, test, type AppOptions } from './support';
+import { storedText } from './support/storage';
 
 const NAMES = ['p', 'q', 'n', 'phi', 'e', 'd'] as const;
 
@@ -184,23 +185,6 @@ test('only public values can be sent to the Calculator', async ({ page }) => {
   await press(page, 'rsa-value-n-send');
   await expect(page.getByTestId('result')).toContainText('3,233');
 });
-
-/** Every byte that the origin has stored, as text. */
-async function storedText(page: Page) {
-  const state = await page.context().storageState({ indexedDB: true });
-  const rest = await page.evaluate(async () => {
-    async function read(folder: FileSystemDirectoryHandle): Promise<string> {
-      let text = '';
-      for await (const entry of folder.values()) {
-        text += await (entry.kind === 'file' ? (await entry.getFile()).text() : read(entry));
-      }
-      return text;
-    }
-    const files = await read(await navigator.storage.getDirectory());
-    return files + JSON.stringify([sessionStorage, history.state, location.href, document.title]);
-  });
-  return JSON.stringify(state) + rest;
-}
 
 test('no key value reaches storage, a log or an address', async ({ page }) => {
   let seen = '';

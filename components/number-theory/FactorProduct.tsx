@@ -14,6 +14,12 @@ import { primeText, spokenProduct, TERMS_SHOWN } from './words';
 
 /** A product of up to this many characters is set large. */
 const SHORT_PRODUCT = 18;
+/** A prime of more characters may not fit a line. */
+const ONE_LINE = 26;
+
+/** Lets a long prime wrap after a grouping mark, and not in the middle of a group. */
+const breakable = (text: string): string =>
+  text.length > ONE_LINE ? text.replace(/[,.]/g, '$&\u200B') : text;
 
 /** Prime powers as a product. A table lists them if they are many, and long primes stand apart. */
 export function FactorProduct(found: Factors): ReactElement {
@@ -27,7 +33,7 @@ export function FactorProduct(found: Factors): ReactElement {
       .slice(0, TERMS_SHOWN)
       .map(
         ([prime, exponent]) =>
-          primeText(prime, style) + (exponent > 1 ? superscript(exponent) : ''),
+          breakable(primeText(prime, style)) + (exponent > 1 ? superscript(exponent) : ''),
       ),
     ...(many ? [ELLIPSIS] : []),
   ];
@@ -71,6 +77,6 @@ export function FactorProduct(found: Factors): ReactElement {
 
 const styles = StyleSheet.create({
   term: { maxWidth: '100%', alignItems: 'flex-end' },
-  power: { flexShrink: 1 },
+  power: { flexShrink: 1, minWidth: 0 },
   times: { marginHorizontal: space.xs },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TimeTaken } from '@/components/engine';
 import { copyWhole, ValueView } from '@/components/number';
-import { Column, IconButton, Row, Rule, Sheet, Text } from '@/components/ui';
+import { Button, Column, Row, Rule, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { Factors, FactorsSoFar, NumberTheoryResult, Primality } from '@/types/number-theory';
 import type { ShownValue } from '@/types/value';
@@ -15,12 +15,12 @@ import { verdictWords } from './words';
 function Foot({ found, ms }: { found: Factors; ms?: number }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row $justify="space-between">
+    <Row $wrap $justify="space-between">
       <Column>{ms !== undefined && <TimeTaken ms={ms} />}</Column>
       {found.factors.length > 0 && (
-        <IconButton
+        <Button
           icon="content-copy"
-          tone="muted"
+          variant="quiet"
           label={t('numberTheory.copyFactors')}
           testID="factors-copy"
           onPress={() => copyWhole(productExpression(found), 'factors.txt')}
@@ -55,15 +55,18 @@ export function PartialView({ found, ms }: { found: FactorsSoFar; ms?: number })
 
 function Verdict({ verdict }: { verdict: Primality<ShownValue> }): ReactElement {
   const { t } = useTranslation();
-  const { answer, reason, spokenReason } = verdictWords(verdict, t);
+  const { answer, reason, bound } = verdictWords(verdict, t);
   return (
     <>
       <Text variant="numberLarge" testID="verdict">
         {answer}
       </Text>
-      <Text accessibilityLabel={spokenReason} testID="verdict-reason">
-        {reason}
-      </Text>
+      <Text testID="verdict-reason">{reason}</Text>
+      {bound && (
+        <Text variant="numberLarge" role="math" aria-label={bound.spoken} testID="error-bound">
+          {bound.text}
+        </Text>
+      )}
       {verdict.kind === 'hasWitness' && (
         <Column $gap="xs">
           <Text variant="label" tone="muted">

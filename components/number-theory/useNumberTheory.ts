@@ -49,8 +49,8 @@ export function useNumberTheory(): NumberTheory {
     if (result.action === 'factorize') {
       return result.factors.length > 0 ? spokenProduct(result, t) : t('numberTheory.noFactors');
     }
-    const { answer, spokenReason } = verdictWords(result.verdict, t);
-    return `${answer}. ${spokenReason}`;
+    const { answer, reason, bound } = verdictWords(result.verdict, t);
+    return `${answer}. ${reason} ${bound?.spoken ?? ''}`;
   }
 
   function save(result: NumberTheoryResult, durationMs: number): Promise<void> {
@@ -61,8 +61,9 @@ export function useNumberTheory(): NumberTheory {
     if (result.action === 'factorize') {
       return saveText({ ...entry, expression, result: productExpression(result, '·') });
     }
-    const { answer, reason } = verdictWords(result.verdict, t);
-    return saveText({ ...entry, expression, result: `${answer}. ${reason}` });
+    const { answer, bound } = verdictWords(result.verdict, t);
+    const text = bound ? t('numberTheory.saved.withBound', { answer, bound: bound.text }) : answer;
+    return saveText({ ...entry, expression, result: text });
   }
 
   async function run(change?: Partial<Inputs>, confirmed = false): Promise<void> {

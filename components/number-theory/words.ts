@@ -26,20 +26,20 @@ export function spokenProduct(found: Factors, t: TFunction): string {
   return spoken(start, t) + (length > TERMS_SHOWN ? more : '');
 }
 
-/** `spokenReason` has the error bound in words. */
-export function verdictWords(
-  verdict: Primality<ShownValue>,
-  t: TFunction,
-): Record<'answer' | 'reason' | 'spokenReason', string> {
+interface VerdictWords {
+  answer: string;
+  reason: string;
+  /** The error bound of a probable prime, which ends its reason. */
+  bound?: { text: string; spoken: string };
+}
+
+export function verdictWords(verdict: Primality<ShownValue>, t: TFunction): VerdictWords {
   const answer = t(`numberTheory.verdict.${verdict.kind}`);
   if (verdict.kind !== 'probablePrime') {
     const factor = verdict.kind === 'hasFactor' ? verdict.factor.recipe.expression : '';
-    const reason = t(`numberTheory.reason.${verdict.kind}`, { factor });
-    return { answer, reason, spokenReason: reason };
+    return { answer, reason: t(`numberTheory.reason.${verdict.kind}`, { factor }) };
   }
   const count = verdict.rounds;
-  const [reason, spokenReason] = [`4⁻${superscript(count)}`, spoken(`4^−${count}`, t)].map(
-    (bound) => t('numberTheory.reason.probablePrime', { count, bound }),
-  );
-  return { answer, reason, spokenReason };
+  const bound = { text: `4⁻${superscript(count)}`, spoken: spoken(`4^−${count}`, t) };
+  return { answer, reason: t('numberTheory.reason.probablePrime', { count }), bound };
 }

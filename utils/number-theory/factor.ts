@@ -4,6 +4,7 @@ import { withProgress } from '@/utils/meter';
 
 import { divideOut } from './divide-out';
 import { rhoDivisor } from './factor-rho';
+import { perfectRoot } from './perfect-power';
 import { isProbablePrime } from './primality';
 import type { Random } from './random';
 import { primesDividing, smallPrimes, TRIAL_DIVISION_LIMIT } from './small-primes';
@@ -24,17 +25,6 @@ export interface PartialFactorization {
   remainder: Z.Integer;
   /** False while the remainder has not been tested. */
   composite: boolean;
-}
-
-/** The least r with r^k = n, for an n with no factor below the trial division limit. */
-function perfectRoot(n: Z.Integer): Z.Integer {
-  const maxDegree = Math.floor(Z.log10(n) / Math.log10(TRIAL_DIVISION_LIMIT));
-  if (maxDegree < 2) return n;
-  for (const degree of Z.primesUpTo(maxDegree)) {
-    const root = Z.iroot(n, degree);
-    if (Z.equals(Z.pow(root, degree), n)) return perfectRoot(root);
-  }
-  return n;
 }
 
 /** Some prime factor of an n that trial division has left. */

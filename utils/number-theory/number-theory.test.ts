@@ -98,6 +98,12 @@ describe('factorize', () => {
     [1000003n ** 40n * P30 ** 3n, `1000003^40 ${P30}^3`],
   ])('splits %s', (n, factors) => expect(written(factorize(n, random))).toBe(factors));
 
+  it('finds a power of any degree', () => {
+    for (const degree of [...Z.primesUpTo(200), 360, 4999]) {
+      expect(written(factorize(Z.pow(1000003n, degree), random))).toBe(`1000003^${degree}`);
+    }
+  });
+
   it('refuses 0', () => expect(() => factorize(0n, random)).toThrow('outOfDomain'));
 
   it('gives rising primes whose product is n', () => {

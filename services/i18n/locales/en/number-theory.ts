@@ -49,12 +49,16 @@ export const numberTheory = {
     belowTwo: 'The smallest prime is 2.',
     prime: 'This is certain: no prime up to its square root divides it.',
     probablePrime_one:
-      'It passed {{count}} round with a random base. The chance that a composite does so is at most {{bound}}.',
+      'It passed {{count}} round with a random base. The chance that a composite does so is at most:',
     probablePrime_other:
-      'It passed {{count, grouped}} rounds with random bases. The chance that a composite does so is at most {{bound}}.',
+      'It passed {{count, grouped}} rounds with random bases. The chance that a composite does so is at most:',
     hasFactor: 'It is divisible by {{factor}}.',
     hasWitness:
       'This is certain: it failed the test with one base, the witness, and a prime passes with every base.',
   },
-  saved: { factorize: 'Prime factors of {{n}}', millerRabin: 'Miller-Rabin test of {{n}}' },
+  saved: {
+    factorize: 'Prime factors of {{n}}',
+    millerRabin: 'Miller-Rabin test of {{n}}',
+    withBound: '{{answer}}, error bound {{bound}}',
+  },
 };

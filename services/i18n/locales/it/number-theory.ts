@@ -54,12 +54,16 @@ export const numberTheory: Translation<typeof english> = {
     belowTwo: 'Il più piccolo numero primo è 2.',
     prime: 'È certo: nessun primo fino alla sua radice quadrata lo divide.',
     probablePrime_one:
-      'Ha superato {{count}} iterazione con una base casuale. La probabilità che un numero composto ci riesca è al massimo {{bound}}.',
+      'Ha superato {{count}} iterazione con una base casuale. La probabilità che un numero composto ci riesca è al massimo:',
     probablePrime_other:
-      'Ha superato {{count, grouped}} iterazioni con basi casuali. La probabilità che un numero composto ci riesca è al massimo {{bound}}.',
+      'Ha superato {{count, grouped}} iterazioni con basi casuali. La probabilità che un numero composto ci riesca è al massimo:',
     hasFactor: 'È divisibile per {{factor}}.',
     hasWitness:
       'È certo: non ha superato il test con una base, il testimone, mentre un primo lo supera con ogni base.',
   },
-  saved: { factorize: 'Fattori primi di {{n}}', millerRabin: 'Test di Miller-Rabin su {{n}}' },
+  saved: {
+    factorize: 'Fattori primi di {{n}}',
+    millerRabin: 'Test di Miller-Rabin su {{n}}',
+    withBound: '{{answer}}, errore massimo {{bound}}',
+  },
 };
