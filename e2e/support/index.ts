@@ -43,7 +43,7 @@ export async function openApp(page: Page, path = '/', options: AppOptions = {}):
   }
   if (Object.keys(settings).length > 0) {
     // Any file of the app's origin gives access to its storage before the app starts.
-    await page.goto('/favicon.ico');
+    await page.goto('/metadata.json');
     await page.evaluate(
       ([key, value]) => localStorage.setItem(key, value),
       [STORAGE_KEY, serializeSettings(settings)],
