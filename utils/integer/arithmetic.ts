@@ -3,6 +3,7 @@ import { spend } from '@/utils/meter';
 
 import {
   checkSize,
+  CLEAR_GAP,
   fitsBigInt,
   fromBigInt,
   fromLarge,
@@ -26,7 +27,8 @@ export function compare(a: Integer, b: Integer): -1 | 0 | 1 {
   const side = sign(a);
   if (side !== sign(b)) return side > sign(b) ? 1 : -1;
   const gap = log10(a) - log10(b);
-  const order = side * (Math.abs(gap) > 1e-6 ? gap : compareMagnitudes(toLarge(a), toLarge(b)));
+  const order =
+    side * (Math.abs(gap) > CLEAR_GAP ? gap : compareMagnitudes(toLarge(a), toLarge(b)));
   return order > 0 ? 1 : order < 0 ? -1 : 0;
 }
 

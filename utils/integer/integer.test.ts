@@ -107,6 +107,15 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
     );
   });
 
+  test('long square roots, anywhere between two squares', () => {
+    check(
+      [naturals(18_000, 90_000), fc.nat(8)],
+      (root, eighths) =>
+        expectSame(Z.isqrt(from(root * root + (root * BigInt(eighths)) / 4n)), root),
+      100,
+    );
+  });
+
   test('gcd and invMod', () => {
     check([integers(1, 30_000), integers(1, 30_000), naturals(1, 9000)], (a, b, common) => {
       fc.pre(b !== 0n);

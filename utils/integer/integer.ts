@@ -16,6 +16,9 @@ export type Integer = bigint | Large;
 /** No Integer has more decimal digits than this; operations past it throw `tooLarge`. */
 export const MAX_DIGITS = 100_000_000;
 
+/** Two values of `log10` that differ by more than this are in the right order. */
+export const CLEAR_GAP = 1e-6;
+
 const MIN_LARGE_LIMBS = 66;
 const EXACT_IN_DOUBLE = 1n << 53n;
 const PAST_DOUBLES = 1n << 1024n;

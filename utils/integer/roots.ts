@@ -2,10 +2,18 @@ import { CalcError } from '@/utils/errors';
 import { spend } from '@/utils/meter';
 
 import { add, compare, div, divMod, mul, pow, sign, sub } from './arithmetic';
-import { fromLarge, log10, toLarge, toNumber, workingInBase, type Integer } from './integer';
+import {
+  CLEAR_GAP,
+  fromLarge,
+  log10,
+  toLarge,
+  toNumber,
+  workingInBase,
+  type Integer,
+} from './integer';
 import { squareRootSchoolbook } from './large/root-schoolbook';
 import { hasKernels } from './runtime';
-import { cheapBase, shift } from './shift';
+import { cheapBase, limbCut, shift } from './shift';
 import { thresholds } from './thresholds';
 
 /** Below this, Newton's steps on whole bigints are quickest. */
@@ -32,8 +40,9 @@ function settle([root, rest]: RootAndRest): RootAndRest {
 /**
  * The root or one more, and x − root² (Zimmermann, "Karatsuba square root"). For 54756:
  * √547 is 23 rest 18; 185 ÷ (2·23) is 4 rest 1; so the root is 234 and 16 − 4² is left.
+ * With `signOnly`, the rest may be any number of the right sign.
  */
-function nearRoot(x: Integer): RootAndRest {
+function nearRoot(x: Integer, signOnly = false): RootAndRest {
   const log = log10(x);
   spend(20 * log + 500);
   if (typeof x === 'bigint' && x < NEWTON_BELOW) {
@@ -45,18 +54,18 @@ function nearRoot(x: Integer): RootAndRest {
     const [root, rest] = squareRootSchoolbook(workingInBase(base, () => toLarge(x)));
     return [fromLarge(root), fromLarge(rest)];
   }
-  // A whole number of limbs in either radix, and short enough that the root's top half is longer.
-  const unit = base === 10 ? 5 : 16;
-  const k = unit * Math.floor((log / Math.log10(base) / 4 - 1) / unit);
-  const split = (y: Integer): [Integer, Integer] => {
-    const high = shift(y, base, -k);
-    return [high, sub(y, shift(high, base, k))];
-  };
+  // Short enough that the root's top half is longer.
+  const { split, join, placeLog } = limbCut(base, log / Math.log10(base) / 4 - 1);
   const [upper, low] = split(x);
   const [high, middle] = split(upper);
   const [top, topRest] = settle(nearRoot(high));
-  const [digit, left] = divMod(add(shift(topRest, base, k), middle), add(top, top));
-  return [add(shift(top, base, k), digit), sub(add(shift(left, base, k), low), mul(digit, digit))];
+  const [digit, left] = divMod(join(topRest, middle), add(top, top));
+  const root = join(top, digit);
+  if (signOnly && typeof left !== 'bigint') {
+    const gap = log10(left) + placeLog - 2 * log10(digit);
+    if (Math.abs(gap) > CLEAR_GAP) return [root, gap > 0 ? 1n : -1n];
+  }
+  return [root, sub(join(left, low), mul(digit, digit))];
 }
 
 /** A value at or a little above the root. */
@@ -85,6 +94,6 @@ export function iroot(x: Integer, degree: number): Integer {
 export function isqrt(x: Integer): Integer {
   if (sign(x) < 0) throw new CalcError('outOfDomain');
   if (typeof x === 'bigint' && x < NEWTON_BELOW) return sqrtNewton(x);
-  const [root, rest] = nearRoot(x);
+  const [root, rest] = nearRoot(x, true);
   return sign(rest) < 0 ? sub(root, 1n) : root;
 }

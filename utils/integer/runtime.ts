@@ -6,6 +6,7 @@ type Kernel = (...args: number[]) => number;
 
 /** The exports of kernels/index.ts. */
 export type Kernels = Record<
+  | 'addWrapped'
   | 'carry'
   | 'convolve'
   | 'divideRows'

@@ -66,3 +66,26 @@ export function unpack(p: usize, points: usize, scale: f64): f64 {
   if (max(f64x2.extract_lane(largest, 0), f64x2.extract_lane(largest, 1)) > 5e14) return 0.5;
   return max(f64x2.extract_lane(distance, 0), f64x2.extract_lane(distance, 1));
 }
+
+/**
+ * Adds `count` limbs to unpacked coefficients modulo radix^4V + 1, and leaves the sum within about
+ * half of that modulus from zero.
+ */
+export function addWrapped(p: usize, points: usize, limbs: usize, count: usize, radix: f64): void {
+  const end = limbs + count * 4;
+  for (let quarter: usize = 0; limbs < end; quarter++) {
+    const sign: f64 = quarter & 4 ? -1 : 1;
+    const last = min(end, limbs + points * 4);
+    for (let at = p + (quarter & 3) * 8; limbs < last; limbs += 4, at += 32) {
+      store<f64>(at, load<f64>(at) + sign * f64(load<i32>(limbs)));
+    }
+  }
+  // No coefficient below the top four reaches past the end.
+  let carry: f64 = 0;
+  for (let at = p + (points - 4) * 32 + 24; at < p + points * 32; at += 32) {
+    const sum = load<f64>(at) + carry;
+    carry = nearest(sum / radix);
+    store<f64>(at, sum - carry * radix);
+  }
+  store<f64>(p, load<f64>(p) - carry);
+}

@@ -4,7 +4,7 @@ export { convolve } from './convolve';
 export { divideRows, squareRootRows } from './divide';
 export { fillTwiddles, forward2, forward4, inverse2, inverse4 } from './fft';
 export { multiplyLeaves } from './fft-leaves';
-export { pack, unpack } from './fft-pack';
+export { addWrapped, pack, unpack } from './fft-pack';
 export { lehmer } from './lehmer';
 export { montgomeryMultiply, montgomerySetup, rhoSteps } from './montgomery';
 export { rebase } from './rebase';

@@ -7,7 +7,7 @@
 import { withProgress } from '@/utils/meter';
 
 import { thresholds } from '../thresholds';
-import { add, subtract } from './add';
+import { add, addShifted, subtract } from './add';
 import { divideSchoolbook, divideShort } from './divide-schoolbook';
 import {
   compareMagnitudes,
@@ -18,7 +18,7 @@ import {
   zeroLimbs,
   type Large,
 } from './large';
-import { multiply } from './multiply';
+import { multiply, remainderAfter } from './multiply';
 
 type Division = [quotient: Large, remainder: Large];
 
@@ -48,11 +48,12 @@ function reciprocal(b: Large, precision: number): Large {
   }
   const half = Math.ceil(precision / 2) + 1;
   const estimate = reciprocal(top, half);
-  const error = subtract(shiftLimbs(one, length + half), multiply(top, estimate));
+  const error = remainderAfter(shiftLimbs(one, length + half), estimate, top);
   const dropped = Math.max(0, length + half - precision - 2);
   const step = multiply(estimate, slice(error, dropped));
-  return add(
-    shiftLimbs(estimate, precision - half),
+  return addShifted(
+    estimate,
+    precision - half,
     shiftLimbs(step, dropped + precision - length - 2 * half),
   );
 }
@@ -72,13 +73,13 @@ function divideNewton(a: Large, b: Large): Division {
     reciprocals.set(b.limbs, known);
   }
   const inverse = slice(known.value, known.precision - block - 2);
-  let rest = slice(a, quotient.length);
+  let rest = slice(a, Math.max(0, quotient.length - block));
   withProgress((report) => {
     for (let end = quotient.length; end > 0; end -= block) {
       const start = Math.max(0, end - block);
-      rest = add(shiftLimbs(rest, end - start), slice(a, start, end));
+      if (end < quotient.length) rest = addShifted(rest, end - start, slice(a, start, end));
       const estimate = slice(multiply(slice(rest, length - 2), inverse), block + 4);
-      const exact = correct([estimate, subtract(rest, multiply(estimate, b))], b);
+      const exact = correct([estimate, remainderAfter(rest, estimate, b)], b);
       quotient.set(exact[0].limbs, start);
       rest = exact[1];
       report(1 - start / quotient.length);
@@ -95,7 +96,7 @@ export function divide(a: Large, b: Large): Division {
   const zeros = zeroLimbs(b);
   if (zeros * 16 > length) {
     const [quotient, rest] = divide(slice(a, zeros), slice(b, zeros));
-    return [quotient, add(shiftLimbs(rest, zeros), slice(a, 0, zeros))];
+    return [quotient, addShifted(rest, zeros, slice(a, 0, zeros))];
   }
   return Math.min(length, a.limbs.length - length) < thresholds.newtonLimbs
     ? correct(divideSchoolbook(a, b), b)

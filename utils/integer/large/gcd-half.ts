@@ -10,10 +10,10 @@ import { spend } from '@/utils/meter';
 
 import { withWorkspace } from '../runtime';
 import { thresholds } from '../thresholds';
-import { add, subtract } from './add';
+import { addShifted, subtract } from './add';
 import { MARGIN, readCoefficients } from './coefficients';
 import { divide } from './divide';
-import { compareMagnitudes, negate, shiftLimbs, single, slice, type Large } from './large';
+import { compareMagnitudes, negate, single, slice, type Large } from './large';
 import { multiply, sumsOfProducts } from './multiply';
 
 export type Pair = readonly [Large, Large];
@@ -103,10 +103,7 @@ function halfSteps([[a, b], ...carried]: Columns, gain: number): Columns {
     gain + GUARD,
   );
   const [low, ...moved] = apply(matrix, [[slice(a, 0, cut), slice(b, 0, cut)]], carried);
-  const joined: Pair = [
-    add(shiftLimbs(high[0], cut), low[0]),
-    add(shiftLimbs(high[1], cut), low[1]),
-  ];
+  const joined: Pair = [addShifted(high[0], cut, low[0]), addShifted(high[1], cut, low[1])];
   return mend([joined, ...moved]);
 }
 

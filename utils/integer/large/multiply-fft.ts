@@ -43,7 +43,8 @@ class Batch {
     }
   }
 
-  sum(terms: readonly Term[]): Large | undefined {
+  /** With an `addend` ≥ 0, the sum is found modulo radix^4V + 1: it must be well below that. */
+  sum(terms: readonly Term[], addend?: Large): Large | undefined {
     const { space, plan, staged } = this;
     const { radix } = terms[0][0];
     let out = 0;
@@ -59,12 +60,22 @@ class Batch {
       expected += a.residue * b.residue;
     }
     inverse(space, plan, out);
-    this.free.push(out);
     const distance = space.kernels.unpack(out, plan.points, 1 / (1 << plan.depth));
+    if (addend) expected += this.addWrapped(out, addend);
+    this.free.push(out);
     if (!(distance <= MAX_DISTANCE)) return undefined;
     const negative = space.kernels.carry(staged, out, plan.points, POINT_BYTES, 8, radix) !== 0;
     const result = large(radix, space.read(staged, plan.points * 4), negative);
     return (this.stagedResidue(result) - expected) % PRIME === 0n ? result : undefined;
+  }
+
+  /** Returns the residue of x. A slot has room for twice the transform's length in limbs. */
+  private addWrapped(out: number, { limbs, radix }: Large): bigint {
+    const { space, plan } = this;
+    const at = this.slot();
+    space.write(at, limbs);
+    space.kernels.addWrapped(out, plan.points, at, limbs.length, radix);
+    return space.kernels.residue(at, limbs.length, radix);
   }
 
   private operand(x: Large): Operand {
@@ -111,4 +122,14 @@ export function trySumsByFft(sums: readonly (readonly Term[])[]): (Large | undef
     const batch = new Batch(space, plan, sums);
     return sums.map((terms) => batch.sum(terms));
   }, plan.depth);
+}
+
+/**
+ * x + a·b for x ≥ 0, where nearly all of it cancels to leave at most `limbs` limbs. The product
+ * wraps around in a transform that holds only that many. Undefined where the check fails.
+ */
+export function tryCancellingByFft(x: Large, term: Term, limbs: number): Large | undefined {
+  const [a, b] = term;
+  const plan = planFor(Math.max(limbs, a.limbs.length, b.limbs.length, x.limbs.length / 2) + 2);
+  return withWorkspace((space) => new Batch(space, plan, [[term]]).sum([term], x), plan.depth);
 }

@@ -5,7 +5,7 @@ import { largeFromBigInt, largeToBigInt } from './digits';
 import { planFor } from './fft';
 import { BINARY, DECIMAL, large } from './large';
 import { multiply } from './multiply';
-import { trySumsByFft } from './multiply-fft';
+import { tryCancellingByFft, trySumsByFft } from './multiply-fft';
 
 const repeated = (radix, limb, count) => large(radix, new Int32Array(count).fill(limb));
 
@@ -20,6 +20,7 @@ test('products are right on both sides of each change of method', () => {
     expectProduct(4096 + step, 1);
     expectProduct(4096 + step, 200);
     expectProduct(5 * 1000 + step, 1000);
+    expectProduct(32 * 4096 + step, 200);
     expectProduct(9000, thresholds.sharedFftLimbs + step);
   }
 });
@@ -30,6 +31,27 @@ test('every transform length passes its check when full, without the narrower re
     const [product] = trySumsByFft([[[largeFromBigInt(a), largeFromBigInt(b)]]]);
     expect(largeToBigInt(product) === a * b).toBe(true);
   }
+});
+
+describe('a product that wraps around', () => {
+  const cancel = (x, a, b, limbs) =>
+    tryCancellingByFft(largeFromBigInt(x), [largeFromBigInt(-a), largeFromBigInt(b)], limbs);
+
+  test('leaves the exact remainder, of either sign, at every transform length', () => {
+    for (let limbs = 22; limbs < 50_000; limbs = planFor(limbs + 3).points * 4 - 2) {
+      const b = seededBits(16 * limbs, limbs);
+      for (const a of [seededBits(8 * limbs, 1), seededBits(16 * limbs, 2)]) {
+        for (const rest of [0n, -1n, b - 1n, -b]) {
+          expect(largeToBigInt(cancel(a * b + rest, a, b, limbs)) === rest).toBe(true);
+        }
+      }
+    }
+  });
+
+  test('is refused if too little cancels', () => {
+    const [a, b] = [seededBits(8000, 1), seededBits(16_000, 2)];
+    expect(cancel(a * b + seededBits(20_000, 3), a, b, 1000)).toBeUndefined();
+  });
 });
 
 test('a transform that loses precision is refused', () => {
@@ -46,6 +68,12 @@ describe.each([30_011, 301_007, 2_076_211])('the worst operands, of %i limbs', (
     const [a, b] = [first, second].map((limb) => repeated(BINARY, limb, count));
     const product = multiply(a, first === second ? a : b);
     expect(largeToBigInt(product) === largeToBigInt(a) * largeToBigInt(b)).toBe(true);
+  });
+
+  test('a quotient of repeated limbs', () => {
+    const [a, b] = [49_999, 50_000].map((limb) => repeated(DECIMAL, limb, count >> 1));
+    const [quotient, rest] = Z.divMod(Z.sub(Z.mul(a, b), 1n), b);
+    expect([Z.sub(a, quotient), Z.sub(b, rest)]).toEqual([1n, 1n]);
   });
 
   // x = limb · (R^n − 1) / (R − 1), so x² · (R − 1)² = limb² · (R^n − 1)², which needs no transform.

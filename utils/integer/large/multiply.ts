@@ -1,14 +1,16 @@
 import { CalcError } from '@/utils/errors';
 
 import { thresholds } from '../thresholds';
-import { add, addInto } from './add';
-import { large, shiftLimbs, single, slice, zeroLimbs, type Large } from './large';
-import { trySumsByFft, type Term } from './multiply-fft';
+import { add, addInto, subtract } from './add';
+import { large, negate, shiftLimbs, single, slice, zeroLimbs, type Large } from './large';
+import { tryCancellingByFft, trySumsByFft, type Term } from './multiply-fft';
 import { multiplySchoolbook } from './multiply-schoolbook';
 
 /** A factor this many times longer than the other is cut into pieces about that long. */
 const LOPSIDED = 5;
 const MIN_PIECE_LIMBS = 4096;
+/** Enough to share the short factor's transform, while their products are soon freed. */
+const PIECES_A_BATCH = 32;
 const HALF_LIMB_BITS = 8;
 
 /**
@@ -46,13 +48,18 @@ export function sumsOfProducts(sums: readonly (readonly Term[])[]): Large[] {
 function multiplyInPieces(long: Large, short: Large, pieceLimbs: number): Large {
   const count = Math.ceil(long.limbs.length / pieceLimbs);
   const step = Math.ceil(long.limbs.length / count);
-  const pieces = Array.from({ length: count }, (_, i) => slice(long, i * step, (i + 1) * step));
   const total = new Int32Array(long.limbs.length + short.limbs.length);
-  sumsOfProducts(pieces.map((piece) => [[piece, short]])).forEach(({ limbs }, i) => {
-    const overlap = total.slice(i * step, i * step + Math.min(short.limbs.length, limbs.length));
-    total.set(limbs, i * step);
-    addInto(total, i * step, overlap, long.radix);
-  });
+  for (let first = 0; first < count; first += PIECES_A_BATCH) {
+    const batch = Math.min(PIECES_A_BATCH, count - first);
+    const starts = Array.from({ length: batch }, (_, i) => (first + i) * step);
+    const products = sumsOfProducts(starts.map((at) => [[slice(long, at, at + step), short]]));
+    products.forEach(({ limbs }, i) => {
+      const at = starts[i];
+      const overlap = total.slice(at, at + Math.min(short.limbs.length, limbs.length));
+      total.set(limbs, at);
+      addInto(total, at, overlap, long.radix);
+    });
+  }
   return large(long.radix, total, long.negative !== short.negative);
 }
 
@@ -69,4 +76,11 @@ export function multiply(a: Large, b: Large): Large {
   if (a.limbs.length > pieceLimbs) return multiplyInPieces(a, b, pieceLimbs);
   if (b.limbs.length < thresholds.fftLimbs) return multiplySchoolbook(a, b);
   return trySumsByFft([[[a, b]]])[0] ?? multiplyNarrower(a, b);
+}
+
+/** x − a·b for x ≥ 0, where a is within a few units of x / b and not much longer than b. */
+export function remainderAfter(x: Large, a: Large, b: Large): Large {
+  const wraps = a.limbs.length >= Math.max(thresholds.fftLimbs, b.limbs.length / LOPSIDED);
+  const rest = wraps ? tryCancellingByFft(x, [negate(a), b], b.limbs.length + 2) : undefined;
+  return rest ?? subtract(x, multiply(a, b));
 }
