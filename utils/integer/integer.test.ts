@@ -109,7 +109,7 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
 
   test('long square roots, anywhere between two squares', () => {
     check(
-      [naturals(18_000, 90_000), fc.nat(8)],
+      [naturals(8000, 90_000), fc.nat(8)],
       (root, eighths) =>
         expectSame(Z.isqrt(from(root * root + (root * BigInt(eighths)) / 4n)), root),
       100,

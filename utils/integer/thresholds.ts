@@ -7,9 +7,9 @@ export const thresholds = {
   /** The same, for factors whose transforms serve several products. */
   sharedFftLimbs: 48,
   /** Limbs of both quotient and divisor from which Newton's method beats long division. */
-  newtonLimbs: 400,
+  newtonLimbs: 320,
   /** Limbs of a square root up to which it is found digit by digit. */
-  rootLimbs: 1100,
+  rootLimbs: 600,
   /** Limbs up to which a half-gcd is left to the Lehmer kernel. */
   lehmerLimbs: 320,
 };
