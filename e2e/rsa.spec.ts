@@ -39,7 +39,7 @@ async function buildOwn(page: Page, p: string, q: string, e: string) {
 
 const formula = (page: Page, words: string) => page.getByRole('math', { name: words }).first();
 
-test('a 512-bit key has 512 bits, and its steps show e·d mod φ = 1', async ({ page }) => {
+test('acceptance 6: a 512-bit key whose steps show e·d mod φ = 1', async ({ page }) => {
   await openApp(page, '/tools');
   await press(page, 'tool-rsa', 'rsa-size-512', 'rsa-generate');
   await expect(page.getByTestId('rsa-step-3')).toContainText('512 bits');

@@ -4,7 +4,7 @@ import { factorize, type Random } from '@/utils/number-theory';
 import { euclidTable, type EuclidRow } from './euclid';
 import { randomPrime, type PrimeSearch } from './random-prime';
 
-export const STANDARD_EXPONENT = 65537n;
+const STANDARD_EXPONENT = 65537n;
 /** Rho finds a prime of this size in a couple of million steps. */
 export const BREAKABLE_PRIME_BITS = 42;
 
