@@ -75,6 +75,17 @@ test('filters combine, and a search reaches every digit', async ({ page }) => {
   await expectAccessible(page);
 });
 
+test('scrolling reaches the oldest of many entries', async ({ page }) => {
+  await openApp(page);
+  await page.keyboard.type(Array.from({ length: 60 }, (_, n) => `${n}\n`).join(''));
+  await page.getByTestId('tab-history').click();
+  await expect(page.getByTestId('history-expression').first()).toHaveText('59');
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop += 2000));
+    expect(await page.getByTestId('history-expression').last().textContent()).toBe('0');
+  }).toPass({ intervals: [100] });
+});
+
 test('an entry reopens exactly in another language and angle unit', async ({ page }) => {
   await openHistory(page, ['1,000.5', 'gcd(12,18)+sin(30)+ans']);
   await page.getByTestId('tab-settings').click();

@@ -99,7 +99,8 @@ export function HistoryScreen(): ReactElement {
         onEndReached={list.loadMore}
         initialNumToRender={6}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        // A new filter mounts the whole window at once, so the window is kept small.
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
