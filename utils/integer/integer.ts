@@ -4,7 +4,7 @@ import { CalcError } from '@/utils/errors';
 import { inRadix } from './large/convert';
 import { largeFromBigInt, largeToBigInt, radixFor } from './large/digits';
 import { DECIMAL, leadingValue, single, type Large, type Radix } from './large/large';
-import { compileKernels, hasKernels } from './runtime';
+import { compileKernels, hasKernels, requireKernels } from './runtime';
 import { thresholds } from './thresholds';
 
 /**
@@ -62,19 +62,19 @@ export function fitsBigInt(bits: number): boolean {
 /** Refuses, before any work, a result whose magnitude is about 10^log. */
 export function checkSize(log: number): void {
   if (log >= MAX_DIGITS) throw new CalcError('tooLarge');
-  if (!hasKernels() && !fitsBigInt(log * Math.log2(10))) throw new CalcError('needsWebAssembly');
+  if (!fitsBigInt(log * Math.log2(10))) requireKernels();
 }
 
 export function toLarge(x: Integer): Large {
   if (typeof x !== 'bigint') return inRadix(x, workingRadix);
-  if (!hasKernels()) throw new CalcError('needsWebAssembly');
+  requireKernels();
   return x >= 0n && x < 65_536n
     ? single(workingRadix, Number(x))
     : inRadix(largeFromBigInt(x), workingRadix);
 }
 
 export function fromLarge(x: Large): Integer {
-  return x.limbs.length < MIN_LARGE_LIMBS || !hasKernels() ? fromBigInt(largeToBigInt(x)) : x;
+  return x.limbs.length < MIN_LARGE_LIMBS ? largeToBigInt(x) : x;
 }
 
 export function isSmall(x: bigint): boolean {

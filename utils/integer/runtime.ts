@@ -6,9 +6,11 @@ type Kernel = (...args: number[]) => number;
 
 /** The exports of kernels/index.ts. */
 export type Kernels = Record<
+  | 'addLimbs'
   | 'addWrapped'
   | 'carry'
   | 'convolve'
+  | 'convolveSquare'
   | 'divideRows'
   | 'fillTwiddles'
   | 'forward2'
@@ -21,6 +23,8 @@ export type Kernels = Record<
   | 'montgomerySetup'
   | 'multiplyLeaves'
   | 'pack'
+  | 'printBits'
+  | 'printDecimal'
   | 'rebase'
   | 'remainders'
   | 'rhoSteps'
@@ -117,10 +121,14 @@ export function hasKernels(): boolean {
   return compiled !== undefined;
 }
 
+export function requireKernels(): WebAssembly.Module {
+  if (!compiled) throw new CalcError('needsWebAssembly');
+  return compiled;
+}
+
 /** Runs `work` on empty scratch space, with twiddles for transforms of up to `depth` levels. */
 export function withWorkspace<T>(work: (space: Workspace) => T, depth = 0): T {
-  if (!compiled) throw new CalcError('needsWebAssembly');
-  const space = (current ??= new Workspace(compiled));
+  const space = (current ??= new Workspace(requireKernels()));
   try {
     space.reset(depth);
     return work(space);

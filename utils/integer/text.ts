@@ -1,11 +1,11 @@
 import type { Base } from '@/types/value';
 
 import { abs, compare, pow } from './arithmetic';
-import { checkSize, fitsBigInt, fromLarge, log10, type Integer } from './integer';
+import { checkSize, fitsBigInt, log10, type Integer } from './integer';
 import { inRadix } from './large/convert';
 import { countDigits, formatDigits, largeFromBigInt, parseDigits, radixFor } from './large/digits';
 import { BINARY, slice, zeroLimbs } from './large/large';
-import { hasKernels } from './runtime';
+import { hasKernels, requireKernels } from './runtime';
 
 const PREFIXES: Record<Base, string> = { 2: '0b', 8: '0o', 10: '', 16: '0x' };
 /** From here the kernel finds a bigint's decimal digits sooner than the runtime does. */
@@ -14,14 +14,14 @@ const REBASE_FROM = 1n << 1000n;
 /** Clean digits with an optional leading "-". */
 export function parse(text: string, base: Base = 10): Integer {
   const negative = text[0] === '-';
-  const digits = negative ? text.slice(1) : text;
+  const digits = text[0] > '0' ? text : text.replace(/^-?0*(?=.)/, '');
   if (fitsBigInt(digits.length * Math.log2(base))) {
     const magnitude = BigInt(PREFIXES[base] + digits);
     return negative ? -magnitude : magnitude;
   }
-  const value = parseDigits(digits, base, negative);
-  checkSize((value.limbs.length - 1) * Math.log10(value.radix));
-  return fromLarge(value);
+  checkSize((digits.length - 1) * Math.log10(base));
+  requireKernels();
+  return parseDigits(digits, base, negative);
 }
 
 /** Big-endian, unsigned. */

@@ -3,13 +3,13 @@ export const thresholds = {
   /** Bits of the largest bigint when there are kernels: an RSA-2048 modulus stays below. */
   bigintBits: 2100,
   /** Limbs of the shorter factor from which the transform beats the schoolbook product. */
-  fftLimbs: 112,
+  fftLimbs: 150,
   /** The same, for factors whose transforms serve several products. */
   sharedFftLimbs: 48,
   /** Limbs of both quotient and divisor from which Newton's method beats long division. */
-  newtonLimbs: 320,
+  newtonLimbs: 400,
   /** Limbs of a square root up to which it is found digit by digit. */
-  rootLimbs: 600,
+  rootLimbs: 800,
   /** Limbs up to which a half-gcd is left to the Lehmer kernel. */
-  lehmerLimbs: 320,
+  lehmerLimbs: 640,
 };

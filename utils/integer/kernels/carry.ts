@@ -1,11 +1,14 @@
 // Between limbs (32-bit integers below the radix) and coefficients (whole doubles below 2^50).
-import { add, mul, sub } from './simd';
+import { add, mul, sub, twoLimbs } from './simd';
 
-/** Copies limbs to doubles, reading and writing one past an odd count. */
-export function widen(out: usize, limbs: usize, count: usize): void {
-  for (let i: usize = 0; i < count; i += 2) {
-    v128.store(out + i * 8, f64x2.convert_low_i32x4_s(v128.load64_zero(limbs + i * 4)));
-  }
+/** Copies limbs to doubles, times `factor`, reading and writing one past an odd count. */
+export function widen(out: usize, limbs: usize, count: usize, factor: f64): void {
+  const scale = f64x2.splat(factor);
+  const end = limbs + count * 4;
+  do {
+    v128.store(out, mul(scale, twoLimbs(limbs)));
+    out += 16;
+  } while ((limbs += 8) < end);
 }
 
 /** Adds `amount` at the limb `at`, and returns what is carried out past `end`. */
@@ -49,7 +52,8 @@ export function carry(
   const bytes = quarter * 4;
   let first = f64x2.splat(0);
   let second = first;
-  for (let to = out, end = out + bytes; to < end; to += 4, from += step) {
+  let to = out;
+  do {
     const a = v128.load64_lane(from + gap, v128.load64_zero(from), 1);
     const b = v128.load64_lane(from + gap * 3, v128.load64_zero(from + gap * 2), 1);
     const sumA = add(a, first);
@@ -62,7 +66,8 @@ export function carry(
     v128.store32_lane(to + bytes, limbsA, 2);
     v128.store32_lane(to + bytes * 2, limbsB, 0);
     v128.store32_lane(to + bytes * 3, limbsB, 2);
-  }
+    from += step;
+  } while ((to += 4) < out + bytes);
   const end = out + bytes * 4;
   const overflow =
     ripple(out + bytes, end, f64x2.extract_lane(first, 0), radix) +

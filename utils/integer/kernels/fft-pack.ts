@@ -1,17 +1,26 @@
 // Between limbs and the points of a transform. With V points, the 4V real coefficients x are read
 // as the complex polynomial Σ (x[j] + i·x[j + 2V])·X^j modulo X^2V − i. The two lanes hold its
 // remainders modulo X^V ∓ √i, so that no later pass has to move data between lanes.
-import { add, dot, mul, splatLimb, sub, swap } from './simd';
+import { add, mul, sub, swap, twoLimbs } from './simd';
 
 /** Moves limbs from [0, radix) to [−radix/2, radix/2], which keeps the sums of products small. */
 function balance(limbs: usize, count: usize, radix: i32): void {
   const base = i32x4.splat(radix);
   const half = i32x4.splat((radix >> 1) - 1);
-  for (let p = limbs + (count & ~3) * 4; p >= limbs; p -= 16) {
+  let p = limbs + (count & ~3) * 4;
+  do {
     const x = v128.load(p);
     const lowered = i32x4.sub(x, v128.and(base, i32x4.gt_s(x, half)));
     v128.store(p, i32x4.sub(lowered, i32x4.gt_s(v128.load(p - 4), half)));
-  }
+  } while ((p -= 16) >= limbs);
+}
+
+/** Stores (a + b, a − b) at `at` for the first lanes, and a point later for the second. */
+function storeParts(at: usize, a: v128, b: v128): void {
+  const sum = add(a, b);
+  const difference = sub(a, b);
+  v128.store(at, v128.shuffle<f64>(sum, difference, 0, 2));
+  v128.store(at, v128.shuffle<f64>(sum, difference, 1, 3), 32);
 }
 
 /** Loads `count` limbs, times `sign`, as `points` points. It overwrites limbs −1 to 4·points. */
@@ -28,13 +37,28 @@ export function pack(
   memory.fill(limbs + count * 4, 0, (quarter - count) * 4);
   balance(limbs, count, radix);
   const unit = f64x2.splat(sign);
-  const root = f64x2(sign * Math.SQRT1_2, -sign * Math.SQRT1_2);
-  for (let p = limbs, end = limbs + quarter; p < end; p += 4, out += 32) {
-    const second = splatLimb(p + quarter);
-    const fourth = splatLimb(p + quarter * 3);
-    v128.store(out, dot(unit, splatLimb(p), root, sub(second, fourth)));
-    v128.store(out, dot(unit, splatLimb(p + quarter * 2), root, add(second, fourth)), 16);
-  }
+  const root = f64x2.splat(sign * Math.SQRT1_2);
+  const end = limbs + quarter;
+  const sides = f64x2(1, -1);
+  const last = limbs + count * 4;
+  let p = limbs;
+  do {
+    const first = mul(unit, twoLimbs(p));
+    const second = twoLimbs(p + quarter);
+    if (p + quarter * 2 > last) {
+      // A factor seldom reaches the upper half.
+      const turned = mul(root, second);
+      inline.always(storeParts(out, first, turned));
+      v128.store(out, mul(sides, v128.shuffle<f64>(turned, turned, 0, 0)), 16);
+      v128.store(out, mul(sides, v128.shuffle<f64>(turned, turned, 1, 1)), 48);
+    } else {
+      const third = mul(unit, twoLimbs(p + quarter * 2));
+      const fourth = twoLimbs(p + quarter * 3);
+      inline.always(storeParts(out, first, mul(root, sub(second, fourth))));
+      inline.always(storeParts(out + 16, third, mul(root, add(second, fourth))));
+    }
+    out += 64;
+  } while ((p += 8) < end);
 }
 
 /**
@@ -48,7 +72,8 @@ export function unpack(p: usize, points: usize, scale: f64): f64 {
   const flip = f64x2(1, -1);
   let distance = f64x2.splat(0);
   let largest = distance;
-  for (const end = p + points * 32; p < end; p += 32) {
+  const end = p + points * 32;
+  do {
     const re = v128.load(p);
     const im = v128.load(p, 16);
     const left = v128.shuffle<f64>(re, im, 0, 2);
@@ -62,7 +87,7 @@ export function unpack(p: usize, points: usize, scale: f64): f64 {
     largest = f64x2.pmax(largest, f64x2.pmax(f64x2.abs(x), f64x2.abs(y)));
     v128.store(p, v128.shuffle<f64>(x, y, 0, 2));
     v128.store(p, v128.shuffle<f64>(x, y, 1, 3), 16);
-  }
+  } while ((p += 32) < end);
   if (max(f64x2.extract_lane(largest, 0), f64x2.extract_lane(largest, 1)) > 5e14) return 0.5;
   return max(f64x2.extract_lane(distance, 0), f64x2.extract_lane(distance, 1));
 }

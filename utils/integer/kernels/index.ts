@@ -1,6 +1,9 @@
 // AssemblyScript. The callers own the memory: every `usize` here is a byte address or a stride.
+// Hot loops test at the end: in any other loop, V8 builds constant vectors anew on every turn.
+export { addLimbs } from './add';
 export { carry, widen } from './carry';
-export { convolve } from './convolve';
+export { convolve, convolveSquare } from './convolve';
+export { printBits, printDecimal } from './digits';
 export { divideRows, squareRootRows } from './divide';
 export { fillTwiddles, forward2, forward4, inverse2, inverse4 } from './fft';
 export { multiplyLeaves } from './fft-leaves';

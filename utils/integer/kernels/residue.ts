@@ -1,4 +1,4 @@
-import { add, mul, splatLimb, sub } from './simd';
+import { add, mul, splatLimb, sub, twoLimbs } from './simd';
 
 /** 2^31 − 19. large/multiply-fft.ts checks products modulo the same prime. */
 const PRIME: u64 = 2147483629;
@@ -38,10 +38,6 @@ function reduce(x: v128, divisor: v128, inverse: v128): v128 {
   return sub(x, mul(f64x2.nearest(mul(x, inverse)), divisor));
 }
 
-function divisorsAt(at: usize): v128 {
-  return f64x2.convert_low_i32x4_s(v128.load64_zero(at));
-}
-
 function storeRemainders(at: usize, rest: v128, divisor: v128): void {
   const positive = sub(rest, mul(f64x2.floor(f64x2.div(rest, divisor)), divisor));
   v128.store64_lane(at, i32x4.trunc_sat_f64x2_s_zero(positive), 0);
@@ -52,10 +48,10 @@ export function remainders(at: usize, total: usize, limbs: usize, count: usize, 
   const base = f64x2.splat(radix);
   const one = f64x2.splat(1);
   for (const end = at + total * 4; at < end; at += 32) {
-    const d0 = divisorsAt(at);
-    const d1 = divisorsAt(at + 8);
-    const d2 = divisorsAt(at + 16);
-    const d3 = divisorsAt(at + 24);
+    const d0 = twoLimbs(at);
+    const d1 = twoLimbs(at + 8);
+    const d2 = twoLimbs(at + 16);
+    const d3 = twoLimbs(at + 24);
     const i0 = f64x2.div(one, d0);
     const i1 = f64x2.div(one, d1);
     const i2 = f64x2.div(one, d2);

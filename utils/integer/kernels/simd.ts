@@ -30,3 +30,8 @@ export function swap(a: v128): v128 {
 export function splatLimb(at: usize): v128 {
   return f64x2.convert_low_i32x4_s(v128.load32_splat(at));
 }
+
+/** The two 32-bit integers at `at`, as doubles. */
+export function twoLimbs(at: usize): v128 {
+  return f64x2.convert_low_i32x4_s(v128.load64_zero(at));
+}

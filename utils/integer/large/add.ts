@@ -1,36 +1,42 @@
 import { spend } from '@/utils/meter';
 
+import { withWorkspace } from '../runtime';
 import { compareMagnitudes, large, negate, shiftLimbs, type Large } from './large';
 import { newLimbs } from './pool';
 
-/** Adds `limbs` to `total` from limb `offset` on. The sum must fit. */
-export function addInto(total: Int32Array, offset: number, limbs: Int32Array, radix: number): void {
-  const top = radix - 1;
-  // The carry is 0 or −1, so that it can mask the radix: a branch here would be mispredicted.
-  let carry = 0;
-  let at = offset;
-  for (let i = 0; i < limbs.length; i++, at++) {
-    const sum = total[at] + limbs[i] - carry;
-    carry = (top - sum) >> 31;
-    total[at] = sum - (radix & carry);
-  }
-  if (carry === 0) return;
-  while (total[at] === top) total[at++] = 0;
-  total[at]++;
+/** Fewer limbs are added sooner than they are copied to the kernel and back. */
+const KERNEL_FROM = 128;
+/** Both operands' pieces fit the first-level cache. */
+const PIECE_LIMBS = 4000;
+
+/** Adds `sign` times the first `count` limbs, a multiple of four, and returns the carry. */
+function addByKernel(total: Int32Array, x: Large, count: number, sign: number): number {
+  return withWorkspace((space) => {
+    const sum = space.allocate(PIECE_LIMBS * 4);
+    const addend = space.allocate(PIECE_LIMBS * 4);
+    let carry = 0;
+    for (let from = 0; from < count; from += PIECE_LIMBS) {
+      const size = Math.min(PIECE_LIMBS, count - from);
+      space.write(sum, total.subarray(from, from + size));
+      space.write(addend, x.limbs.subarray(from, from + size));
+      carry = space.kernels.addLimbs(sum, addend, size, sign, carry, x.radix);
+      total.set(space.ints.subarray(sum / 4, sum / 4 + size), from);
+    }
+    return carry;
+  });
 }
 
-/** Takes `limbs` from `total`, which must not be the smaller. */
-function subtractFrom(total: Int32Array, limbs: Int32Array, radix: number): void {
-  let borrow = 0;
-  let at = 0;
-  for (; at < limbs.length; at++) {
-    const difference = total[at] - limbs[at] + borrow;
-    borrow = difference >> 31;
-    total[at] = difference + (radix & borrow);
+/** Adds |x| to `total`, or with a `sign` of −1 takes it away. The result must fit, and be ≥ 0. */
+export function addInto(total: Int32Array, x: Large, sign: 1 | -1 = 1): void {
+  const { limbs, radix } = x;
+  let at = limbs.length < KERNEL_FROM ? 0 : limbs.length & ~3;
+  let carry = at > 0 ? addByKernel(total, x, at, sign) : 0;
+  for (; at < limbs.length || carry !== 0; at++) {
+    const sum = total[at] + (at < limbs.length ? Math.imul(sign, limbs[at]) : 0) + carry;
+    // A branch here would be mispredicted.
+    carry = (sum >> 31) - ((radix - 1 - sum) >> 31);
+    total[at] = sum - Math.imul(carry, radix);
   }
-  if (borrow === 0) return;
-  while (total[at] === 0) total[at++] = radix - 1;
-  total[at]--;
 }
 
 /** a · radix^places + b, where b has a's sign and no more limbs, or is the smaller. */
@@ -39,8 +45,7 @@ function addToLarger(a: Large, places: number, b: Large): Large {
   spend(200 + length + b.limbs.length);
   const total = newLimbs(length + 1);
   total.set(a.limbs, places);
-  if (a.negative === b.negative) addInto(total, 0, b.limbs, a.radix);
-  else subtractFrom(total, b.limbs, a.radix);
+  addInto(total, b, a.negative === b.negative ? 1 : -1);
   return large(a.radix, total, a.negative);
 }
 

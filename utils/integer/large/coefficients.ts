@@ -5,12 +5,12 @@ import { large, type Large, type Radix } from './large';
 /** The zeros that the kernels need on either side of an array. */
 export const MARGIN = 16;
 
-export function writeCoefficients(space: Workspace, { limbs }: Large): number {
+export function writeCoefficients(space: Workspace, { limbs }: Large, factor = 1): number {
   const staged = space.allocate(limbs.length * 4);
   const at = space.zeros(limbs.length, MARGIN);
   space.write(staged, limbs);
   space.ints[staged / 4 + limbs.length] = 0;
-  space.kernels.widen(at, staged, limbs.length);
+  space.kernels.widen(at, staged, limbs.length, factor);
   return at;
 }
 

@@ -2,13 +2,13 @@
 import type { Base } from '@/types/value';
 import { spend } from '@/utils/meter';
 
+import { withWorkspace } from '../runtime';
 import { BINARY, DECIMAL, large, type Large, type Radix } from './large';
 import { newLimbs } from './pool';
 
 const LIMB_DIGITS = 5;
 const LIMB_BITS = 16;
 const ZERO = 48;
-const DIGIT_CODES = Uint8Array.from('0123456789ABCDEF', (digit) => digit.charCodeAt(0));
 
 export function radixFor(base: Base): Radix {
   return base === 10 ? DECIMAL : BINARY;
@@ -77,58 +77,6 @@ export function parseDigits(text: string, base: Base, negative: boolean): Large 
   return large(radixFor(base), limbs, negative);
 }
 
-const shortCodes = new Uint8Array(16_384);
-
-/** Room for `count` character codes, valid until the next call. */
-function codesFor(count: number): Uint8Array {
-  return count <= shortCodes.length ? shortCodes.subarray(0, count) : new Uint8Array(count);
-}
-
-function decimalCodes(limbs: Int32Array, low: number, high: number): Uint8Array {
-  const first = Math.floor(low / LIMB_DIGITS);
-  const last = Math.ceil(high / LIMB_DIGITS);
-  const codes = codesFor((last - first) * LIMB_DIGITS);
-  for (let i = last - 1, at = 0; i >= first; i--, at += LIMB_DIGITS) {
-    const limb = limbs[i];
-    const tens = (limb / 10) | 0;
-    const hundreds = (limb / 100) | 0;
-    const thousands = (limb / 1000) | 0;
-    const top = (limb / 10_000) | 0;
-    codes[at] = ZERO + top;
-    codes[at + 1] = ZERO + thousands - top * 10;
-    codes[at + 2] = ZERO + hundreds - thousands * 10;
-    codes[at + 3] = ZERO + tens - hundreds * 10;
-    codes[at + 4] = ZERO + limb - tens * 10;
-  }
-  return codes.subarray(last * LIMB_DIGITS - high, last * LIMB_DIGITS - low);
-}
-
-function bitCodes(limbs: Int32Array, low: number, high: number, width: number): Uint8Array {
-  const codes = codesFor(high - low);
-  const mask = (1 << width) - 1;
-  let next = Math.floor((low * width) / LIMB_BITS);
-  let bits = LIMB_BITS - ((low * width) % LIMB_BITS);
-  let pending = limbs[next++] >> (LIMB_BITS - bits);
-  for (let at = codes.length - 1; at >= 0; at--) {
-    // Whole limbs of hexadecimal digits, by far the commonest case, need no bookkeeping.
-    for (; width === 4 && bits === 0 && at > 3; at -= 4) {
-      const limb = limbs[next++];
-      codes[at] = DIGIT_CODES[limb & 15];
-      codes[at - 1] = DIGIT_CODES[(limb >> 4) & 15];
-      codes[at - 2] = DIGIT_CODES[(limb >> 8) & 15];
-      codes[at - 3] = DIGIT_CODES[limb >> 12];
-    }
-    if (bits < width) {
-      if (next < limbs.length) pending |= limbs[next++] << bits;
-      bits += LIMB_BITS;
-    }
-    codes[at] = DIGIT_CODES[pending & mask];
-    pending >>= width;
-    bits -= width;
-  }
-  return codes;
-}
-
 let decoder: TextDecoder | undefined;
 
 /** Up to `count` digits of a non-zero magnitude, from the `start`th most significant. */
@@ -137,11 +85,21 @@ export function formatDigits(x: Large, base: Base, start = 0, count = Infinity):
   const low = Math.max(0, high - count);
   if (high <= low) return '';
   spend(high - low);
-  return (decoder ??= new TextDecoder()).decode(
-    base === 10
-      ? decimalCodes(x.limbs, low, high)
-      : bitCodes(x.limbs, low, high, bitsPerDigit(base)),
-  );
+  // Three limbs hold a whole number of digits in every base.
+  const group = base === 10 ? 3 * LIMB_DIGITS : (3 * LIMB_BITS) / bitsPerDigit(base);
+  const first = Math.floor(low / group);
+  const last = Math.ceil(high / group);
+  const size = 3 * (last - first);
+  return withWorkspace((space) => {
+    const limbs = space.allocate(size * 4);
+    const codes = space.allocate((last - first) * group);
+    space.ints[limbs / 4 + size - 1] = space.ints[limbs / 4 + size - 2] = 0;
+    space.write(limbs, size < x.limbs.length ? x.limbs.subarray(3 * first, 3 * last) : x.limbs);
+    if (base === 10) space.kernels.printDecimal(codes, limbs, size);
+    else space.kernels.printBits(codes, limbs, size, bitsPerDigit(base));
+    const digits = new Uint8Array(space.ints.buffer, codes + last * group - high, high - low);
+    return (decoder ??= new TextDecoder()).decode(digits);
+  });
 }
 
 /** In the binary radix, which is linear time. */

@@ -26,12 +26,12 @@ export function divideShort({ limbs, radix }: Large, b: Large): [Large, Large] {
 /** For a ≥ b > 0. The quotient is the nearest or next to it, so the remainder may be negative. */
 export function divideSchoolbook(a: Large, b: Large): [Large, Large] {
   const count = b.limbs.length;
-  const rows = a.limbs.length - count + 1;
+  const rows = (a.limbs.length - count + 2) & ~1;
   return withWorkspace((space) => {
     const rest = writeCoefficients(space, a);
     const divisor = writeCoefficients(space, b);
     const quotient = space.zeros(rows, MARGIN);
-    const step = Math.ceil(PRODUCTS_A_CALL / (count + 64));
+    const step = 2 * Math.ceil(PRODUCTS_A_CALL / 2 / (count + 64));
     for (let from = rows; from > 0; from -= step) {
       const to = Math.max(0, from - step);
       spend(600 + ((from - to) * (count + 64)) / 4);

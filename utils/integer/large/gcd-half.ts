@@ -56,14 +56,15 @@ function lehmerSteps(columns: Columns, target: number): Columns {
   const [[a, b], ...carried] = columns;
   const size = a.limbs.length;
   const track = carried.length > 0;
-  spend(size * (size - target));
+  spend(((size + 300) * (size - target)) / 3);
   const found = withWorkspace((space) => {
     const stride = (size + 8) * 16;
     const pairs = space.zeros((stride / 8) * (track ? 3 : 1), MARGIN);
-    const limbs = space.zeros(size);
+    const words = Math.ceil(size / 3);
+    const limbs = space.zeros(3 * words);
     space.write(limbs, a.limbs);
-    space.write(limbs + size * 4, b.limbs);
-    if (space.kernels.lehmer(pairs, stride, limbs, size, target, +track, a.radix) === 0) return;
+    space.write(limbs + words * 12, b.limbs);
+    if (space.kernels.lehmer(pairs, stride, limbs, words, target, +track, a.radix) === 0) return;
     return (track ? [0, 1, 2] : [0]).map((index): Pair => {
       const at = pairs + index * stride;
       return [
@@ -74,7 +75,7 @@ function lehmerSteps(columns: Columns, target: number): Columns {
   });
   if (!found) return divisionStep(columns);
   const [reduced, ...matrix] = found;
-  return track ? [reduced, ...apply(matrix, [], carried)] : found;
+  return mend(track ? [reduced, ...apply(matrix, [], carried)] : found);
 }
 
 /** Restores a ≥ b ≥ 0. */
@@ -117,7 +118,7 @@ export function reduce(columns: Columns, target: number, report?: (done: number)
     report?.(1 - length / start);
     const remaining = length - target;
     const gain =
-      remaining <= 0.36 * length ? remaining : Math.ceil(Math.min(remaining / 2, length / 3));
+      remaining <= 0.36 * length ? remaining : Math.ceil(Math.min(remaining / 2, length / 4));
     if (length <= thresholds.lehmerLimbs * (columns.length > 1 ? 1 : 3)) {
       columns = lehmerSteps(columns, target);
     } else {

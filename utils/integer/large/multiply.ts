@@ -57,7 +57,7 @@ function multiplyInPieces(long: Large, short: Large, pieceLimbs: number): Large 
       const at = starts[i];
       const overlap = total.slice(at, at + Math.min(short.limbs.length, limbs.length));
       total.set(limbs, at);
-      addInto(total, at, overlap, long.radix);
+      addInto(total.subarray(at), large(long.radix, overlap));
     });
   }
   return large(long.radix, total, long.negative !== short.negative);
