@@ -25,12 +25,14 @@ const PLAIN = new Map(
 const FULL_WIDTH_OFFSET = 0xfee0;
 const FOLDABLE = new RegExp(`[${Object.values(LOOK_ALIKES).join('')}\uff01-\uff5e]`, 'g');
 
+const BEYOND_ASCII = /[^ -~]/;
+
+const fold = (found: string): string =>
+  PLAIN.get(found) ?? String.fromCharCode(found.charCodeAt(0) - FULL_WIDTH_OFFSET);
+
 /** Replaces look-alikes one for one, so that positions still refer to the text as typed. */
 export const foldCharacters = (text: string): string =>
-  text.replace(
-    FOLDABLE,
-    (found) => PLAIN.get(found) ?? String.fromCharCode(found.charCodeAt(0) - FULL_WIDTH_OFFSET),
-  );
+  BEYOND_ASCII.test(text) ? text.replace(FOLDABLE, fold) : text;
 
 export const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
@@ -55,8 +57,15 @@ export const VULGAR_FRACTIONS: Partial<Record<string, readonly [number, number]>
   '⅒': [1, 10],
 };
 
-export const isDigit = (character: string | undefined): boolean =>
-  character !== undefined && character >= '0' && character <= '9';
+/** −1 past the end, where a read would make the JIT give up its fast code. */
+export const codeAt = (text: string, index: number): number =>
+  index < text.length ? text.charCodeAt(index) : -1;
+
+export const isDigitAt = (text: string, index: number): boolean =>
+  (codeAt(text, index) - 48) >>> 0 < 10;
+
+export const isLetterAt = (text: string, index: number): boolean =>
+  ((codeAt(text, index) | 32) - 97) >>> 0 < 26;
 
 /** Where a match of the sticky `pattern` at `start` ends, or `start` when there is none. */
 export function skip(pattern: RegExp, text: string, start: number): number {

@@ -1,5 +1,7 @@
 import { CalcError } from '@/utils/errors';
+import * as Z from '@/utils/integer';
 import { spend } from '@/utils/meter';
+import * as Q from '@/utils/rational';
 import * as R from '@/utils/real';
 import type { Value } from '@/utils/real';
 
@@ -12,7 +14,7 @@ import {
   type Environment,
 } from './operations';
 import { Plan, type Planned } from './plan';
-import { isOperation, type OperationNode, type SyntaxNode } from './syntax';
+import { isOperation, type NumberNode, type OperationNode, type SyntaxNode } from './syntax';
 
 export interface EvaluationContext extends Environment {
   ans?: Value;
@@ -23,6 +25,9 @@ export interface EvaluationContext extends Environment {
 }
 
 const NODE_COST = 200;
+/** A whole number this short is below every limit, in any base. */
+const SHORT_LITERAL = 200;
+const NO_OPERANDS: readonly SyntaxNode[] = [];
 
 /** The power in `a^k mod m` or `-a^k mod m`, whose operands stand in for it. */
 function modularPower(node: OperationNode): { power: OperationNode; negated: boolean } | undefined {
@@ -38,30 +43,40 @@ function modularPower(node: OperationNode): { power: OperationNode; negated: boo
 
 /** The dividend and the division in `floor(a/b)`. */
 function flooredQuotient(node: OperationNode): [SyntaxNode, OperationNode] | undefined {
-  const [inner] = node.operands;
-  if (node.name !== 'floor' || !isOperation(inner, 'multiply')) return undefined;
-  const [dividend, divisor, more] = inner.operands;
-  return !more && isOperation(divisor, 'reciprocal') ? [dividend, divisor] : undefined;
+  if (node.name !== 'floor') return undefined;
+  const inner = node.operands[0];
+  if (!isOperation(inner, 'multiply') || inner.operands.length > 2) return undefined;
+  const divisor = inner.operands[1];
+  return isOperation(divisor, 'reciprocal') ? [inner.operands[0], divisor] : undefined;
 }
 
 function operandsOf(node: SyntaxNode): readonly SyntaxNode[] {
-  if (node.kind !== 'operation') return [];
+  if (node.kind !== 'operation') return NO_OPERANDS;
   const quotient = flooredQuotient(node);
   if (quotient) return [quotient[0], ...quotient[1].operands];
   const modular = modularPower(node);
   return modular ? [...modular.power.operands, node.operands[1]] : node.operands;
 }
 
+/** A balanced tree keeps operands of like size, so a long sum or product is not quadratic. */
+function planChain(
+  plan: Plan,
+  node: OperationNode,
+  operands: Planned[],
+  from: number,
+  to: number,
+): Planned {
+  if (to - from === 1) return operands[from];
+  const middle = (from + to + 1) >> 1;
+  const left = planChain(plan, node, operands, from, middle);
+  const right = planChain(plan, node, operands, middle, to);
+  return plan.apply(OPERATIONS[node.name], [left, right], node.position);
+}
+
 function planOperation(plan: Plan, node: OperationNode, operands: Planned[]): Planned {
   const { name, position } = node;
   if (name === 'add' || name === 'multiply') {
-    // A balanced tree keeps operands of like size, so a long chain is not quadratic.
-    const combine = (from: number, to: number): Planned => {
-      if (to - from === 1) return operands[from];
-      const middle = (from + to + 1) >> 1;
-      return plan.apply(OPERATIONS[name], [combine(from, middle), combine(middle, to)], position);
-    };
-    return combine(0, operands.length);
+    return planChain(plan, node, operands, 0, operands.length);
   }
   const quotient = flooredQuotient(node);
   if (quotient) return plan.apply(FLOOR_DIVIDE, operands, quotient[1].position);
@@ -70,13 +85,20 @@ function planOperation(plan: Plan, node: OperationNode, operands: Planned[]): Pl
   return plan.apply(modular.negated ? NEGATED_POWER_MOD : POWER_MOD, operands, position);
 }
 
+function planNumber(plan: Plan, node: NumberNode): Planned {
+  const { digits, base, exponent, position } = node;
+  return exponent === 0 && digits.length <= SHORT_LITERAL
+    ? Q.fromInteger(Z.parse(digits, base))
+    : plan.apply(literal(node), [], position);
+}
+
 /** Throws NeedsConfirmation, or CalcError with the position of the operator at fault. */
 export function evaluate(tree: SyntaxNode, context: EvaluationContext): Value {
   const plan = new Plan(context, context.maxDigits ?? Infinity);
   const planNode = (node: SyntaxNode, operands: Planned[]): Planned => {
     spend(NODE_COST);
     if (node.kind === 'operation') return planOperation(plan, node, operands);
-    if (node.kind === 'number') return plan.apply(literal(node), operands, node.position);
+    if (node.kind === 'number') return planNumber(plan, node);
     const isAns = node.name === 'ans';
     const value = isAns ? context.ans : context.variables?.[node.name];
     if (!value)

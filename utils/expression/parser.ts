@@ -23,8 +23,8 @@ import type { FunctionName, ParsedExpression, SyntaxNode } from './syntax';
 import { Transcript } from './transcript';
 
 /** An operator that waits for its right operand. */
-type Waiting = { position: number; precedence: number } & (
-  { left: Phrase; operator: Infix } | { left?: undefined; operator: Prefix }
+type Waiting = { position: number; precedence: number; before?: Waiting } & (
+  { left: Phrase; operator: Infix } | { left: undefined; operator: Prefix }
 );
 
 /** An open bracket, or the whole text. */
@@ -33,7 +33,10 @@ interface Group {
   closer: string;
   name?: FunctionName;
   operands: SyntaxNode[];
-  waiting: Waiting[];
+  /** The last of its operators that wait. */
+  waiting?: Waiting;
+  outer?: Group;
+  depth: number;
 }
 
 const CLOSERS: Record<string, string> = { '(': ')', '[': ']', '{': '}' };
@@ -43,10 +46,14 @@ function fail(code: ExpressionErrorCode, position: number): never {
   throw new CalcError(code, { position });
 }
 
+function newGroup(start: number, closer: string, name?: FunctionName, outer?: Group): Group {
+  const depth = outer ? outer.depth + 1 : 0;
+  return { start, closer, name, operands: [], waiting: undefined, outer, depth };
+}
+
 class Parser {
   usesAns = false;
-  private group: Group = { start: 0, closer: '', operands: [], waiting: [] };
-  private readonly outerGroups: Group[] = [];
+  private group = newGroup(0, '');
   /** Prefix operators and powers that are waiting, in all groups. */
   private nestedOperators = 0;
 
@@ -115,7 +122,7 @@ class Parser {
         case '-':
         case '√':
         case '∛':
-          this.wait({ operator: token.kind, position: start, precedence: PREFIX_PRECEDENCE });
+          this.prefix(token.kind, start);
           break;
         case '(':
           this.open(start, token);
@@ -129,24 +136,30 @@ class Parser {
     }
   }
 
+  private prefix(operator: Prefix, position: number): void {
+    const before = this.group.waiting;
+    this.wait({ left: undefined, operator, position, precedence: PREFIX_PRECEDENCE, before });
+  }
+
   private infix(phrase: Phrase, operator: Infix, position: number): void {
     const precedence = PRECEDENCE[operator];
     const left = operator === '^' ? phrase : this.reduce(phrase, precedence);
-    this.wait({ left, operator, position, precedence });
+    this.wait({ left, operator, position, precedence, before: this.group.waiting });
   }
 
   private wait(waiting: Waiting): void {
     const nests = waiting.precedence >= PREFIX_PRECEDENCE;
     if (nests && ++this.nestedOperators > MAX_NESTING) fail('nestedTooDeep', waiting.position);
-    this.group.waiting.push(waiting);
+    this.group.waiting = waiting;
   }
 
   /** Applies the waiting operators that bind at least as tightly as `precedence`. */
   private reduce(right: Phrase, precedence: number): Phrase {
-    const { waiting } = this.group;
+    const { group } = this;
     let phrase = right;
-    while (waiting.length > 0 && waiting[waiting.length - 1].precedence >= precedence) {
-      const top = waiting.pop()!;
+    while (group.waiting && group.waiting.precedence >= precedence) {
+      const top: Waiting = group.waiting;
+      group.waiting = top.before;
       if (top.precedence >= PREFIX_PRECEDENCE) this.nestedOperators--;
       phrase = top.left
         ? applyInfix(top.left, top.operator, top.position, phrase, this.transcript)
@@ -157,16 +170,15 @@ class Parser {
 
   private open(start: number, bracket: Token, name?: FunctionName): void {
     if (bracket.kind !== '(') fail('missingArguments', start);
-    if (this.outerGroups.push(this.group) > MAX_NESTING) fail('nestedTooDeep', start);
-    const closer = CLOSERS[this.text[bracket.start]];
-    this.group = { start, closer, name, operands: [], waiting: [] };
+    this.group = newGroup(start, CLOSERS[this.text[bracket.start]], name, this.group);
+    if (this.group.depth > MAX_NESTING) fail('nestedTooDeep', start);
   }
 
   private close(last: Phrase, end: number): Phrase {
     const { start, name, operands } = this.group;
     operands.push(this.reduce(last, 0).node);
     if (name && operands.length !== FUNCTIONS[name]) fail('argumentCount', start);
-    this.group = this.outerGroups.pop()!;
+    this.group = this.group.outer!;
     const node = name ? operation(name, start, operands) : operands[0];
     return { node, start, end, last: ')', postfixes: 0 };
   }
@@ -174,7 +186,7 @@ class Parser {
   private finish(last: Phrase): SyntaxNode {
     let phrase = last;
     let closers = '';
-    while (this.outerGroups.length > 0) {
+    while (this.group.outer) {
       closers += this.group.closer;
       phrase = this.close(phrase, last.end);
     }

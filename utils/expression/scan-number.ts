@@ -6,7 +6,7 @@
 import type { Base, Locale } from '@/types/value';
 import { CalcError } from '@/utils/errors';
 
-import { isDigit, skip } from './characters';
+import { codeAt, isDigitAt, isLetterAt, skip } from './characters';
 import { wholeNumber, type NumberNode } from './syntax';
 
 export interface ScannedNumber {
@@ -88,7 +88,7 @@ function checkSpacing(text: string, position: number, layout: Layout): void {
 }
 
 const groupsThousands = (text: string, mark: string): boolean =>
-  text[0] !== '0' && isDigit(text[0]) && areBlocksOf(3, blockLengths(text, mark), 0);
+  text[0] !== '0' && isDigitAt(text, 0) && areBlocksOf(3, blockLengths(text, mark), 0);
 
 /** The index of the decimal mark, or the text's length when every mark is grouping. */
 function findPoint(text: string, position: number, locale: Locale, scientific: boolean): number {
@@ -115,7 +115,7 @@ function scanPrefixed(text: string, start: number): ScannedNumber {
   for (;;) {
     const next = skip(GAP_WITHOUT_MARK, text, end);
     const after = skip(letter === 'x' ? HEX_DIGITS : DIGITS, text, next);
-    const isName = !isDigit(text[next]) && /[a-z]/i.test(text[after] ?? '');
+    const isName = !isDigitAt(text, next) && isLetterAt(text, after);
     if (after === next || isName) break;
     end = after;
   }
@@ -132,6 +132,23 @@ function scanPrefixed(text: string, start: number): ScannedNumber {
   };
 }
 
+/** A pattern is the faster only on a long run. */
+function skipDigits(text: string, start: number): number {
+  for (let end = start; end < start + 16; end++) if (!isDigitAt(text, end)) return end;
+  return skip(DIGITS, text, start);
+}
+
+const OPERATOR_CODES = new Uint8Array(128);
+for (const operator of '+-*/^!()') OPERATOR_CODES[operator.charCodeAt(0)] = 1;
+
+/** The usual ends of a number, after which no gap, mark or exponent need be sought. */
+const endsNumber = (code: number): boolean => code < 0 || (code < 128 && OPERATOR_CODES[code] > 0);
+
+function plainDigits(text: string, start: number, end: number): ScannedNumber {
+  const plain = text.slice(start, end);
+  return { node: wholeNumber(plain, start), end, plain, regrouped: false };
+}
+
 /** `start` is at a digit, or at a mark that has one after it. */
 export function scanNumber(
   text: string,
@@ -142,19 +159,18 @@ export function scanNumber(
   if (text[start] === '0' && skip(BASE_PREFIX, text, start) > start) {
     return scanPrefixed(text, start);
   }
+  const firstRunEnd = skipDigits(text, start);
+  if (endsNumber(codeAt(text, firstRunEnd))) return plainDigits(text, start, firstRunEnd);
   const gap = inArguments ? GAP_IN_ARGUMENTS[locale] : GAP;
-  const firstRunEnd = skip(DIGITS, text, start);
   let end = firstRunEnd;
-  for (let next; isDigit(text[(next = skip(gap, text, end))]);) end = skip(DIGITS, text, next);
+  for (let next; isDigitAt(text, (next = skip(gap, text, end)));) end = skipDigits(text, next);
 
   const endsInMark = text[end] === '.' || (text[end] === ',' && locale === 'it' && !inArguments);
   const exponentStart = endsInMark ? end + 1 : end;
   const numberEnd = skip(EXPONENT, text, exponentStart);
-  const body = text.slice(start, end);
-  if (numberEnd === firstRunEnd) {
-    return { node: wholeNumber(body, start), end, plain: body, regrouped: false };
-  }
+  if (numberEnd === firstRunEnd) return plainDigits(text, start, end);
 
+  const body = text.slice(start, end);
   const exponent = text.slice(exponentStart, numberEnd);
   const point = findPoint(body, start, locale, exponent !== '');
   if (endsInMark && point < body.length) throw new CalcError('malformedNumber', { position: end });

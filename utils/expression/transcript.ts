@@ -23,7 +23,8 @@ function applyEdits(source: string, edits: Edit[]): string {
   return (result + tidySpaces(source.slice(copied))).trim();
 }
 
-const tidySpaces = (text: string): string => text.replace(/[ \n]{2,}|\n/g, ' ');
+const tidySpaces = (text: string): string =>
+  text.includes(' ') || text.includes('\n') ? text.replace(/[ \n]{2,}|\n/g, ' ') : text;
 
 const abbreviate = (text: string, length: number): string =>
   text.length <= length ? text : `${text.slice(0, length / 2)}…${text.slice(-length / 2)}`;

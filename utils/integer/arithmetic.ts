@@ -7,9 +7,11 @@ import {
   fitsBigInt,
   fromBigInt,
   fromLarge,
+  isHalfSize,
   isSmall,
   log10,
   toLarge,
+  toNumber,
   type Integer,
 } from './integer';
 import { add as addLarge, subtract } from './large/add';
@@ -59,7 +61,7 @@ export function sub(a: Integer, b: Integer): Integer {
 }
 
 export function mul(a: Integer, b: Integer): Integer {
-  if (typeof a === 'bigint' && typeof b === 'bigint') {
+  if (typeof a === 'bigint' && typeof b === 'bigint' && (isHalfSize(a) || isHalfSize(b))) {
     const product = a * b;
     // Otherwise the factors are converted, which is less work than converting their product.
     if (isSmall(product)) return product;
@@ -107,13 +109,21 @@ function timesSmall(a: Integer, b: Integer): Integer {
 /** `exponent` is a whole number ≥ 0. */
 export function pow(x: Integer, exponent: number): Integer {
   if (exponent === 0) return 1n;
-  if (x === 0n || x === 1n) return x;
-  if (x === -1n) return exponent % 2 === 0 ? 1n : x;
-  const log = log10(x) * exponent;
+  const base = toNumber(x);
+  if (Math.abs(base) <= 1) return exponent % 2 === 0 ? abs(x) : x;
+  const log = (Number.isFinite(base) ? Math.log10(Math.abs(base)) : log10(x)) * exponent;
   checkSize(log);
+  let bit = 30 - Math.clz32(exponent);
+  // The first steps fit a double.
+  let start = base;
+  for (; bit >= 0; bit--) {
+    const next = start * start * ((exponent >> bit) & 1 ? base : 1);
+    if (Math.abs(next) > Number.MAX_SAFE_INTEGER) break;
+    start = next;
+  }
   const times = typeof x === 'bigint' && fitsBigInt(log * Math.log2(10) + 1) ? timesSmall : mul;
-  let result: Integer = x;
-  for (let bit = 30 - Math.clz32(exponent); bit >= 0; bit--) {
+  let result = start === base ? x : BigInt(start);
+  for (; bit >= 0; bit--) {
     result = times(result, result);
     if ((exponent >> bit) & 1) result = times(result, x);
   }

@@ -11,23 +11,22 @@ import { primesUpTo } from './primes';
 import { shift } from './shift';
 
 /** Up to here, multiplying the factors as they come is quicker than sieving. */
-const DIRECT_UP_TO = 400;
+const DIRECT_UP_TO = 600;
+const DOUBLES_A_RUN = 12;
 
-/** The product of `count` whole numbers, gathered into doubles first. */
+/** The product of `count` whole numbers, gathered into doubles and then into short bigints. */
 function productOfNumbers(count: number, factorAt: (index: number) => number): Integer {
-  spend(10 * count);
-  const packed: bigint[] = [];
-  let pack = 1;
-  for (let i = 0; i < count; i++) {
-    const factor = factorAt(i);
-    if (pack * factor > Number.MAX_SAFE_INTEGER) {
-      packed.push(BigInt(pack));
-      pack = 1;
+  spend(20 * count);
+  const runs: bigint[] = [];
+  for (let i = 0, doubles = 0; i < count; doubles++) {
+    let double = 1;
+    for (let next; i < count && (next = double * factorAt(i)) <= Number.MAX_SAFE_INTEGER; i++) {
+      double = next;
     }
-    pack *= factor;
+    if (doubles % DOUBLES_A_RUN === 0) runs.push(BigInt(double));
+    else runs[runs.length - 1] *= BigInt(double);
   }
-  packed.push(BigInt(pack));
-  return product(packed);
+  return product(runs);
 }
 
 /** from · (from − step) · (from − 2·step) · … down to 1. */

@@ -8,7 +8,7 @@ import { compileKernels, hasKernels, requireKernels } from './runtime';
 import { thresholds } from './thresholds';
 
 /**
- * A bigint always has at most `bigintBits` bits, and a Large always more than 1,024. Between
+ * A bigint always has at most `bigints.bits` bits, and a Large always more than 1,024. Between
  * the two a value may be either, which spares a conversion where results hover at the boundary.
  */
 export type Integer = bigint | Large;
@@ -23,18 +23,21 @@ const MIN_LARGE_LIMBS = 66;
 const EXACT_IN_DOUBLE = 1n << 53n;
 const PAST_DOUBLES = 1n << 1024n;
 
+type Bounds = { bits: number } & Record<'upper' | 'lower' | 'halfUpper' | 'halfLower', bigint>;
+
+function boundsFor(bits: number): Bounds {
+  const [upper, halfUpper] = [bits, bits / 2].map((count) => 1n << BigInt(count));
+  return { bits, upper, lower: -upper, halfUpper, halfLower: -halfUpper };
+}
+
 /** Without kernels: the product of two still fits Hermes' cap of 65,536 bits. */
-let bigintBits = 32_000;
-let upper = 1n << BigInt(bigintBits);
-let lower = -upper;
+let bigints = boundsFor(32_000);
 let workingRadix: Radix = DECIMAL;
 
 /** Call once, before any arithmetic. Until then, large values throw `needsWebAssembly`. */
 export function installKernels(wasm: BufferSource): void {
   compileKernels(wasm);
-  bigintBits = thresholds.bigintBits;
-  upper = 1n << BigInt(bigintBits);
-  lower = -upper;
+  bigints = boundsFor(thresholds.bigintBits);
 }
 
 /**
@@ -56,7 +59,7 @@ export function workingBase(): 2 | 10 {
 }
 
 export function fitsBigInt(bits: number): boolean {
-  return bits <= bigintBits;
+  return bits <= bigints.bits;
 }
 
 /** Refuses, before any work, a result whose magnitude is about 10^log. */
@@ -78,7 +81,12 @@ export function fromLarge(x: Large): Integer {
 }
 
 export function isSmall(x: bigint): boolean {
-  return x < upper && x > lower;
+  return x < bigints.upper && x > bigints.lower;
+}
+
+/** Unless one factor is, their product is too long for a bigint. */
+export function isHalfSize(x: bigint): boolean {
+  return x < bigints.halfUpper && x > bigints.halfLower;
 }
 
 export function fromBigInt(x: bigint): Integer {
@@ -110,6 +118,7 @@ export function log10(x: Integer): number {
   if (typeof x !== 'bigint') {
     return Math.log10(leadingValue(x, 5)) + (x.limbs.length - 5) * Math.log10(x.radix);
   }
+  if (x === 1n) return 0;
   const near = Math.abs(toNumber(x));
   if (near < Infinity) return Math.log10(near);
   // Too long for a double: take away 960 bits at a time, or 15 times that.

@@ -2,31 +2,27 @@ import { CalcError } from '@/utils/errors';
 import { spend } from '@/utils/meter';
 
 import { add, compare, div, divMod, mul, pow, sign, sub } from './arithmetic';
-import {
-  CLEAR_GAP,
-  fromLarge,
-  log10,
-  toLarge,
-  toNumber,
-  workingInBase,
-  type Integer,
-} from './integer';
+import { CLEAR_GAP, fromLarge, log10, toLarge, toNumber, type Integer } from './integer';
+import { addShifted } from './large/add';
+import { slice, type Large } from './large/large';
 import { squareRootSchoolbook } from './large/root-schoolbook';
-import { hasKernels } from './runtime';
-import { cheapBase, limbCut, shift } from './shift';
+import { cheapBase, shift } from './shift';
 import { thresholds } from './thresholds';
 
-/** Below this, Newton's steps on whole bigints are quickest. */
-const NEWTON_BELOW = 1n << 1000n;
+/** The root or one more, by a step of Newton's method from the root of the top half. */
+function nearSmallRoot(x: bigint, bits: number): bigint {
+  if (bits <= 98) return BigInt(Math.round(Math.sqrt(toNumber(x))));
+  const low = (bits >> 2) - 2;
+  const top = nearSmallRoot(x >> BigInt(2 * low), bits - 2 * low);
+  return (top << BigInt(low - 1)) + (x >> BigInt(low + 1)) / top;
+}
 
-/** Newton's method from a double's root. Each step doubles the bits that are right. */
-function sqrtNewton(x: bigint): bigint {
-  const near = toNumber(x);
-  if (near < 2 ** 52) return BigInt(Math.floor(Math.sqrt(near)));
-  let root = BigInt(Math.floor(Math.sqrt(near)));
-  // After one step the root is never too small, so this ends on the right one from any estimate.
-  do root = (root + x / root) >> 1n;
-  while (root * root > x);
+function smallRoot(x: bigint): bigint {
+  const bits = Math.ceil(log10(x) * Math.log2(10));
+  spend(10 * Math.max(bits, 20));
+  let root = nearSmallRoot(x, bits);
+  // Newton's step is never too small, so this ends on the right root from any estimate.
+  while (root * root > x) root -= 1n;
   return root;
 }
 
@@ -43,29 +39,27 @@ function settle([root, rest]: RootAndRest): RootAndRest {
  * With `signOnly`, the rest may be any number of the right sign.
  */
 function nearRoot(x: Integer, signOnly = false): RootAndRest {
-  const log = log10(x);
-  spend(20 * log + 500);
-  if (typeof x === 'bigint' && x < NEWTON_BELOW) {
-    const root = sqrtNewton(x);
+  if (typeof x === 'bigint') {
+    const root = smallRoot(x);
     return [root, x - root * root];
   }
-  const base = cheapBase(x);
-  if (hasKernels() && log < 10 * thresholds.rootLimbs) {
-    const [root, rest] = squareRootSchoolbook(workingInBase(base, () => toLarge(x)));
+  const value = toLarge(x);
+  if (value.limbs.length < 2 * thresholds.rootLimbs) {
+    const [root, rest] = squareRootSchoolbook(value);
     return [fromLarge(root), fromLarge(rest)];
   }
   // Short enough that the root's top half is longer.
-  const { split, join, placeLog } = limbCut(base, log / Math.log10(base) / 4 - 1);
-  const [upper, low] = split(x);
-  const [high, middle] = split(upper);
-  const [top, topRest] = settle(nearRoot(high));
-  const [digit, left] = divMod(join(topRest, middle), add(top, top));
-  const root = join(top, digit);
+  const cut = (value.limbs.length - 2) >> 2;
+  const join = (high: Integer, low: Large): Integer =>
+    fromLarge(addShifted(toLarge(high), cut, low));
+  const [top, topRest] = settle(nearRoot(slice(value, 2 * cut)));
+  const [digit, left] = divMod(join(topRest, slice(value, cut, 2 * cut)), add(top, top));
+  const root = join(top, toLarge(digit));
   if (signOnly && typeof left !== 'bigint') {
-    const gap = log10(left) + placeLog - 2 * log10(digit);
+    const gap = log10(left) + cut * Math.log10(value.radix) - 2 * log10(digit);
     if (Math.abs(gap) > CLEAR_GAP) return [root, gap > 0 ? 1n : -1n];
   }
-  return [root, sub(join(left, low), mul(digit, digit))];
+  return [root, sub(join(left, slice(value, 0, cut)), mul(digit, digit))];
 }
 
 /** A value at or a little above the root. */
@@ -93,7 +87,7 @@ export function iroot(x: Integer, degree: number): Integer {
 /** floor(√x) for x ≥ 0, else `outOfDomain`. */
 export function isqrt(x: Integer): Integer {
   if (sign(x) < 0) throw new CalcError('outOfDomain');
-  if (typeof x === 'bigint' && x < NEWTON_BELOW) return sqrtNewton(x);
+  if (typeof x === 'bigint') return smallRoot(x);
   const [root, rest] = nearRoot(x, true);
   return sign(rest) < 0 ? sub(root, 1n) : root;
 }

@@ -1,4 +1,4 @@
-import { add, div, mul, pow, sign, sub } from './arithmetic';
+import { div, mul, pow, sign, sub } from './arithmetic';
 import {
   checkSize,
   fitsBigInt,
@@ -8,8 +8,7 @@ import {
   workingBase,
   type Integer,
 } from './integer';
-import { addShifted } from './large/add';
-import { shiftLimbs, single, slice, zeroLimbs } from './large/large';
+import { shiftLimbs, single, zeroLimbs } from './large/large';
 import { multiply } from './large/multiply';
 
 const LIMB_DIGITS = { 2: 16, 10: 5 };
@@ -49,35 +48,4 @@ export function shiftBinary(x: Integer, bits: number): Integer {
 /** The base in which x shifts in linear time. */
 export function cheapBase(x: Integer): 2 | 10 {
   return typeof x === 'bigint' ? 2 : workingBase();
-}
-
-interface Cut {
-  /** log10 of what a unit of the high part is worth. */
-  placeLog: number;
-  split(x: Integer): [high: Integer, low: Integer];
-  join(high: Integer, low: Integer): Integer;
-}
-
-/**
- * Takes numbers ≥ 0 apart and joins them at the last limb boundary within `digits` digits of a
- * cheap base. The parts of a large value share its limbs.
- */
-export function limbCut(base: 2 | 10, digits: number): Cut {
-  const limbs = Math.floor(digits / LIMB_DIGITS[base]);
-  const places = limbs * LIMB_DIGITS[base];
-  return {
-    placeLog: places * Math.log10(base),
-    split(x) {
-      if (typeof x === 'bigint') {
-        const high = shift(x, base, -places);
-        return [high, sub(x, shift(high, base, places))];
-      }
-      const value = toLarge(x);
-      return [fromLarge(slice(value, limbs)), fromLarge(slice(value, 0, limbs))];
-    },
-    join: (high, low) =>
-      typeof high === 'bigint'
-        ? add(shift(high, base, places), low)
-        : fromLarge(addShifted(toLarge(high), limbs, toLarge(low))),
-  };
 }
