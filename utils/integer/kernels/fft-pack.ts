@@ -34,7 +34,7 @@ export function pack(
 ): void {
   const quarter = points * 4;
   store<i32>(limbs - 4, 0);
-  memory.fill(limbs + count * 4, 0, (quarter - count) * 4);
+  memory.fill(limbs + count * 4, 0, ((count + 4 < 2 * points ? 2 : 4) * points - count) * 4);
   balance(limbs, count, radix);
   const unit = f64x2.splat(sign);
   const root = f64x2.splat(sign * Math.SQRT1_2);

@@ -18,7 +18,9 @@ export function residue(limbs: usize, count: usize, radix: u32): u64 {
   while (count > 0) {
     const start = (count - 1) & ~(BLOCK - 1);
     let sum = i64x2.splat(0);
-    for (let i: usize = 0, p = limbs + start * 4; i < (count - start) * 4; i += 16) {
+    // Downwards, like the blocks, so that the processor fetches ahead.
+    for (let i = ((count - start + 3) & ~3) * 4, p = limbs + start * 4; i > 0;) {
+      i -= 16;
       const x = v128.load(p + i);
       const y = v128.load(i, POWERS);
       sum = i64x2.add(
