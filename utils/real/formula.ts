@@ -83,6 +83,9 @@ export class Formula {
   toScaled(places: number, nearest: boolean): Integer {
     return this.refine(places, (ball, precision) => {
       if (ball.error > -places) return undefined;
+      if (B.excludesZero(ball) && B.upperSize(ball) < -places - 1) {
+        return nearest || Z.sign(ball.mid) > 0 ? 0n : -1n;
+      }
       const exp = Math.floor(Math.max(ball.error - 2, -places - precision));
       const { mid, error } = B.rescale(ball, exp);
       const radius = Z.fromNumber(Math.ceil(10 ** (error - exp)) + 1);

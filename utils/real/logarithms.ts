@@ -5,9 +5,11 @@ import { floor, mul, rationalPower } from './arithmetic';
 import * as B from './ball';
 import * as elementary from './elementary';
 import { logExact } from './exact';
+import { constant } from './series';
 import { atom, atomOf, hasPositiveBase, isExact, monomial, scale, sign, type Value } from './value';
 
 const TEN = Q.fromInteger(10n);
+const lnTen = constant((precision) => elementary.ln(B.exact(10n), precision));
 
 export const e = (): Value => atom('e', [], (_, precision) => elementary.exp(B.ONE, precision));
 
@@ -37,9 +39,7 @@ export function log(x: Value): Value {
   if (sign(x) <= 0) throw new CalcError('outOfDomain');
   return (
     (isExact(x) ? logExact(x, TEN) : ofPower(x, log)) ??
-    atom('log', [x, TEN], ([ball, ten], digits) =>
-      B.div(elementary.ln(ball, digits), elementary.ln(ten, digits), digits),
-    )
+    atom('log', [x], ([ball], digits) => B.div(elementary.ln(ball, digits), lnTen(digits), digits))
   );
 }
 

@@ -77,12 +77,16 @@ function computePi(precision: number): Ball {
   return B.div(B.root(B.exact(426880n * 426880n * 10005n), 2, precision), sum, precision);
 }
 
-/** Enough for the default places, so that everyday trigonometry computes π once. */
-const KEPT_PI_DIGITS = 120;
-let keptPi: Ball | undefined;
+/** Enough for the default places. */
+const KEPT_DIGITS = 120;
 
-export function pi(precision: number): Ball {
-  if (precision > KEPT_PI_DIGITS) return computePi(precision);
-  keptPi ??= computePi(KEPT_PI_DIGITS);
-  return B.trim(keptPi, precision);
+/** A constant that everyday calculations compute only once. */
+export function constant(compute: (precision: number) => Ball): (precision: number) => Ball {
+  let kept: Ball | undefined;
+  return (precision) =>
+    precision > KEPT_DIGITS
+      ? compute(precision)
+      : B.trim((kept ??= compute(KEPT_DIGITS)), precision);
 }
+
+export const pi = constant(computePi);

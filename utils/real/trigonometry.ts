@@ -4,16 +4,19 @@ import * as Z from '@/utils/integer';
 import * as Q from '@/utils/rational';
 import type { Rational } from '@/utils/rational';
 
-import { abs, div, isShort, mul, neg, sqrt, sub } from './arithmetic';
+import { abs, add, div, isShort, mul, neg, sqrt, sub } from './arithmetic';
 import * as B from './ball';
 import * as elementary from './elementary';
-import { modExact, mulExact } from './exact';
+import { addExact, mulExact } from './exact';
 import * as series from './series';
 import { checkSize } from './size';
 import { atom, atomOf, formulaOf, isExact, scale, sign, type Value } from './value';
 
 const integer = (n: number): Rational => Q.fromInteger(Z.fromNumber(n));
+const RIGHT_ANGLE = integer(90);
 const HALF_TURN = integer(180);
+
+type Wave = 'sin' | 'cos';
 
 /** The only rational angles of the first quadrant whose sine has a rational square (Niven). */
 const SINE_SQUARED = new Map<number, Rational>([
@@ -35,29 +38,13 @@ const fromRadians = (radians: Value, unit: AngleUnit): Value =>
 const fromDegrees = (degrees: number, unit: AngleUnit): Value =>
   unit === 'deg' ? integer(degrees) : toRadians(integer(degrees));
 
-/** The angle in degrees, less whole turns, where that is rational. */
+/** The angle in degrees, where that is rational. */
 function exactDegrees(x: Value, unit: AngleUnit): Rational | undefined {
-  if (isExact(x)) return unit === 'deg' || Q.isZero(x) ? reduce(x) : undefined;
-  return unit === 'rad' && atomOf(x, 'pi') ? reduce(mulExact(x.factor, HALF_TURN)) : undefined;
+  if (isExact(x)) return unit === 'deg' || Q.isZero(x) ? x : undefined;
+  return unit === 'rad' && atomOf(x, 'pi') ? mulExact(x.factor, HALF_TURN) : undefined;
 }
 
-/** Small negative angles stay as they are, since adding a turn would bury their digits. */
-const reduce = (degrees: Rational): Rational =>
-  modExact(degrees, integer(Q.sign(degrees) < 0 ? -360 : 360));
-
-function exactSine(degrees: number): Value | undefined {
-  const angle = (degrees + 360) % 360;
-  const square = SINE_SQUARED.get(Math.min(angle % 180, 180 - (angle % 180)));
-  return square && (angle > 180 ? neg(sqrt(square)) : sqrt(square));
-}
-
-function wave(name: 'sin' | 'cos', x: Value, unit: AngleUnit): Value {
-  const degrees = exactDegrees(x, unit);
-  if (degrees && Q.isInteger(degrees)) {
-    const known = exactSine(Q.toNumber(degrees) + (name === 'cos' ? 90 : 0));
-    if (known) return known;
-  }
-  const radians = degrees ? toRadians(degrees) : unit === 'deg' ? toRadians(x) : x;
+function waveOfRadians(name: Wave, radians: Value): Value {
   const ball = formulaOf(radians).enclose();
   const wholeDigits = B.excludesZero(ball) ? Math.ceil(B.size(ball)) : 0;
   checkSize(wholeDigits - 1);
@@ -67,6 +54,29 @@ function wave(name: 'sin' | 'cos', x: Value, unit: AngleUnit): Value {
     ([angle], precision) => elementary.sinCos(angle, precision)[name === 'sin' ? 0 : 1],
     wholeDigits > LARGE_ANGLE_DIGITS ? wholeDigits : 0,
   );
+}
+
+/**
+ * Brings the angle within 45° exactly. No digits then cancel beside a zero or a pole, and equal
+ * values such as sin 160° and cos 70° have one shape.
+ */
+function waveOfDegrees(name: Wave, degrees: Rational): Value {
+  const rightAngles = Q.round(Q.div(degrees, RIGHT_ANGLE));
+  const rest = addExact(degrees, Q.fromInteger(Z.mul(rightAngles, -90n)));
+  const quadrant = (Z.toNumber(Z.mod(rightAngles, 4n)) + (name === 'cos' ? 1 : 0)) % 4;
+  const isSine = quadrant % 2 === 0;
+  const acute = Q.abs(rest);
+  const square =
+    Q.isInteger(acute) && SINE_SQUARED.get(Q.toNumber(isSine ? acute : Q.sub(RIGHT_ANGLE, acute)));
+  const size = square ? sqrt(square) : waveOfRadians(isSine ? 'sin' : 'cos', toRadians(acute));
+  const ofRest = isSine && Q.sign(rest) < 0 ? neg(size) : size;
+  return quadrant < 2 ? ofRest : neg(ofRest);
+}
+
+function wave(name: Wave, x: Value, unit: AngleUnit): Value {
+  const degrees = exactDegrees(x, unit);
+  if (degrees) return waveOfDegrees(name, degrees);
+  return waveOfRadians(name, unit === 'deg' ? toRadians(x) : x);
 }
 
 export const sin = (x: Value, unit: AngleUnit): Value => wave('sin', x, unit);
@@ -95,11 +105,22 @@ export function atan(x: Value, unit: AngleUnit): Value {
   return degrees === undefined ? fromRadians(arctangent(x), unit) : fromDegrees(degrees, unit);
 }
 
+function checkWithinOne(x: Value): void {
+  if (sign(sub(Q.ONE, abs(x))) < 0) throw new CalcError('outOfDomain');
+}
+
 export function asin(x: Value, unit: AngleUnit): Value {
   const degrees = exactAngle(x, (square) => square);
   if (degrees !== undefined) return fromDegrees(degrees, unit);
-  if (sign(sub(Q.ONE, abs(x))) < 0) throw new CalcError('outOfDomain');
+  checkWithinOne(x);
   return fromRadians(arctangent(div(x, sqrt(sub(Q.ONE, mul(x, x))))), unit);
 }
 
-export const acos = (x: Value, unit: AngleUnit): Value => sub(fromDegrees(90, unit), asin(x, unit));
+/** By the half angle's tangent, since 90° − asin x would cancel near 1. */
+export function acos(x: Value, unit: AngleUnit): Value {
+  const degrees = exactAngle(x, (square) => square);
+  if (degrees !== undefined) return fromDegrees(90 - degrees, unit);
+  checkWithinOne(x);
+  const half = arctangent(div(sqrt(sub(Q.ONE, x)), sqrt(add(Q.ONE, x))));
+  return fromRadians(scale(half, integer(2)), unit);
+}
