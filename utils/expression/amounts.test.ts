@@ -1,6 +1,6 @@
 import * as Q from '@/utils/rational';
 
-import { amountText, percentText, splitCurrency } from './amounts';
+import { amountText, percentText, splitCurrency, translateQuantity } from './amounts';
 import { evaluate, parse, requireExact } from './index';
 
 function read(toText, locale) {
@@ -62,4 +62,17 @@ test.each([
   ['en', '6%%', { code: 'percentSign', position: 1 }],
 ])('%s: the percentage %j', (locale, text, expected) => {
   expect(read(() => percentText(text), locale)).toEqual(expected);
+});
+
+test.each([
+  ['3.875', '3,875'],
+  ['3.875%', '3,875%'],
+  ['$1,200.50 USD', '$1200,50 USD'],
+  ['-£.50', '-£,50'],
+  ['1.125 m²', '1,125 m²'],
+  ['gcd(12,180)', 'gcd(12;180)'],
+  ['3+*', '3+*'],
+  ['', ''],
+])('%j is %j in Italian', (english, italian) => {
+  expect(translateQuantity(english, 'en', 'it')).toBe(italian);
 });

@@ -4,20 +4,15 @@
  */
 import type { Locale } from '@/types/value';
 import { CalcError } from '@/utils/errors';
+import { ANY_CURRENCY } from '@/utils/units/currency-signs';
 
 import { foldCharacters } from './characters';
+import { translateExpression } from './translate';
 
-const CODES =
-  'AUD|BGN|BRL|CAD|CHF|CNY|CZK|DKK|EUR|GBP|HKD|HUF|IDR|ILS|INR|ISK|JPY|KRW|MXN|MYR|NOK|NZD|PHP|' +
-  'PLN|RON|SEK|SGD|THB|TRY|USD|ZAR';
-const WORDS = 'euros?|dollar[soi]?|pounds?|sterlin[ae]|yen|zł|kč|kr|lei|ft|rp|rm';
-/** Not the cent sign: 50¢ is not 50. */
-const SYMBOLS = '(?:US|CA|AU|NZ|HK|MX|[ACRS])?\\$|(?:CN|JP)?[¥￥]|[£￡฿\u20a0-\u20bf]';
-const CURRENCY = `${SYMBOLS}|${WORDS}|${CODES}`;
 const LONGEST_CURRENCY = 8;
 
-const LEADING = new RegExp(`^(\\s*(?:[-−+]\\s*)?)(${CURRENCY})(?![a-z])`, 'i');
-const TRAILING = new RegExp(`(?:${CURRENCY})$`, 'i');
+const LEADING = new RegExp(`^(\\s*(?:[-−+]\\s*)?)(${ANY_CURRENCY})(?![a-z])`, 'i');
+const TRAILING = new RegExp(`(?:${ANY_CURRENCY})$`, 'i');
 
 /** One group of three after the decimal mark, which the other language reads as thousands. */
 const THOUSANDS_ELSEWHERE: Record<Locale, RegExp> = {
@@ -48,3 +43,12 @@ export function amountText(typed: string, locale: Locale): string {
 /** The expression in a percentage, which may end in its sign. */
 export const percentText = (typed: string): string =>
   foldCharacters(typed).trimEnd().replace(/%$/, '');
+
+/** A field's text with another language's marks. A sign or unit around its number stays. */
+export function translateQuantity(text: string, from: Locale, to: Locale): string {
+  if (from === to) return text;
+  return (
+    translateExpression(text, from, to) ??
+    text.replace(/[.,]?\d(.*\d)?/, (number) => translateExpression(number, from, to) ?? number)
+  );
+}

@@ -10,7 +10,11 @@ const SMALL_MONEY_DIGITS = 3;
 /** Outside these powers of ten a figure takes an exponent. */
 const PLAIN = { lowest: -6, highest: 20 };
 
-const shift = (x: Rational, places: number): Rational => Q.mul(x, Q.fromDigits('1', places));
+/** x · 10^places, only to compare or round: lowest terms would cost a gcd of the whole length. */
+const shift = ({ num, den }: Rational, places: number): Rational => ({
+  num: Z.shiftDecimal(num, Math.max(places, 0)),
+  den: Z.shiftDecimal(den, Math.max(-places, 0)),
+});
 
 /** The power of ten of the first digit of x ≠ 0. */
 function magnitude(x: Rational): number {
@@ -25,18 +29,21 @@ function toPlaces(x: Rational, places: number): Figure {
 
 /** Half-even. A rounded figure keeps its trailing zeros, and a plain one all its whole digits. */
 function toDigits(x: Rational, digits: number): Figure {
-  const power = magnitude(x);
-  if (power < PLAIN.lowest || power > PLAIN.highest) {
-    const { scaled, rounded } = Q.toScaled(shift(x, -power), digits - 1);
-    const carry = Z.digitCount(scaled, 10) - digits;
-    const mantissa = Q.scaledToString(Z.div(scaled, carry ? 10n : 1n), digits - 1);
-    return { raw: `${rounded ? mantissa : trim(mantissa)}e${power + carry}`, rounded };
+  const first = magnitude(x);
+  const { scaled, rounded } = Q.toScaled(shift(x, -first), digits - 1);
+  const carry = Z.digitCount(scaled, 10) - digits;
+  const power = first + carry;
+  if (power >= PLAIN.lowest && power <= PLAIN.highest) {
+    return trim(toPlaces(x, Math.max(digits - 1 - power, 0)));
   }
-  const { raw, rounded } = toPlaces(x, Math.max(digits - 1 - power, 0));
-  return { raw: rounded ? raw : trim(raw), rounded };
+  const raw = Q.scaledToString(Z.div(scaled, carry ? 10n : 1n), digits - 1);
+  return { raw: `${trim({ raw, rounded }).raw}e${power}`, rounded };
 }
 
-const trim = (raw: string): string => (raw.includes('.') ? raw.replace(/\.?0*$/, '') : raw);
+const trim = ({ raw, rounded }: Figure): Figure => ({
+  raw: rounded || !raw.includes('.') ? raw : raw.replace(/\.?0*$/, ''),
+  rounded,
+});
 
 /** Exact where 30 digits are enough, and otherwise rounded to 12. */
 export function measureFigure(x: Rational): Figure {

@@ -1,7 +1,14 @@
 import type { ConverterJobs } from '@/types/converter';
 import { CalcError } from '@/utils/errors';
 import { splitCurrency } from '@/utils/expression';
-import { canMean, convertCurrency, convertUnit, measureFigure, moneyFigure } from '@/utils/units';
+import {
+  canMean,
+  convertCurrency,
+  convertUnit,
+  measureFigure,
+  measureText,
+  moneyFigure,
+} from '@/utils/units';
 
 import type { Handlers } from './context';
 import { readSmall } from './small-fields';
@@ -9,7 +16,7 @@ import { readSmall } from './small-fields';
 export const converterHandlers: Handlers<keyof ConverterJobs> = {
   convertUnit: ({ value, from, to }, context) =>
     readSmall(context, 'value', 'valueTooLong', (limited) => {
-      const given = limited.rational(value);
+      const given = limited.rational({ ...value, text: measureText(value.text, from) });
       return { value: measureFigure(given), result: measureFigure(convertUnit(given, from, to)) };
     }),
 
