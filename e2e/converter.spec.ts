@@ -78,6 +78,10 @@ test('acceptance 8: offline, the cached rates convert and give their date', asyn
   await expect(page.getByTestId('converter-note')).toHaveText('Rates from Jan 15, 2025');
   await expectAccessible(page);
   expect(service.requests).toBe(2);
+
+  await page.getByTestId('converter-save').click();
+  await page.getByTestId('tab-history').click();
+  await expect(page.getByTestId('history-entry')).toHaveText([/100.00 EUR → USD.*Jan 15.*103.12/]);
 });
 
 test('with no rates it asks to connect once, then converts, here in Italian', async ({ page }) => {
@@ -99,4 +103,14 @@ test('with no rates it asks to connect once, then converts, here in Italian', as
   await page.getByTestId('converter-tab-currency').click();
   await expect(page.getByTestId('converter-note')).toContainText('15 gen 2025');
   expect(service.requests).toBe(2);
+});
+
+test('in landscape the result is in view beside the value, which may carry its unit', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, '/tools/converter');
+  await page.getByTestId('converter-value').fill('12 in');
+  await expect(page.getByTestId('converter-result')).toHaveText('= 30.48');
+  await expect(page.getByTestId('converter-result')).toBeInViewport({ ratio: 1 });
 });

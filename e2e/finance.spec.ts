@@ -19,7 +19,7 @@ test('10,000 at 6% over 12 months pays 860.66 and ends at 0.00', async ({ page }
   await expect(page.getByTestId('finance-payment')).toHaveText('860.66');
   await expect(page.getByTestId('finance-payment')).toBeInViewport();
   await expect(page.getByTestId('finance-interest')).toHaveText('327.96');
-  await expect(lastRow(page)).toHaveText(['12', '860.70', '4.28', '856.42', '0.00']);
+  await expect(lastRow(page)).toHaveText(['12', '4.28', '856.42', '0.00', '860.70']);
   await expectAccessible(page);
 
   await page.getByTestId('finance-field-months').fill('24');
@@ -58,4 +58,20 @@ test('bad input keeps its text and gets its reason beside the field', async ({ p
   }
   await compute(page, good);
   await expect(page.getByTestId('finance-lastPayment')).toHaveText('2,012.53');
+});
+
+test('terms keep their values in another language, and the result one line at 200%', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, '/tools/finance', { textScale: 2 });
+  await compute(page, { principal: '$10,000', rate: '3.875%', compounds: '1', years: '1' });
+  await page.getByTestId('tab-settings').click();
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+  await page.getByTestId('tab-tools').click();
+  await expect(page.getByTestId('finance-field-rate')).toHaveValue('3,875%');
+  await compute(page, {});
+  const amount = page.getByTestId('finance-amount');
+  await expect(amount).toHaveText('10.387,50');
+  await expect(amount).toHaveCSS('line-height', `${(await amount.boundingBox())!.height}px`);
 });

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
+import { MainFigure } from '@/components/finance/MainFigure';
 import { useNumberStyle } from '@/components/number';
-import { typeScale } from '@/components/theme';
 import { Button, Column, Rule, Sheet, Text } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { onSaveFailure, saveText } from '@/services/history';
@@ -20,8 +20,6 @@ interface ConversionResultProps {
   ms: number;
 }
 
-/** A longer result is set smaller, to stay on one line of a small phone. */
-const LONGEST = { hero: 14, numberLarge: 20 };
 /** A screen reader says the result once typing has paused. */
 const ANNOUNCE_MS = 800;
 
@@ -68,12 +66,6 @@ export function ConversionResult({
     });
   }
 
-  const variant =
-    figure.length <= LONGEST.hero
-      ? 'hero'
-      : figure.length <= LONGEST.numberLarge
-        ? 'numberLarge'
-        : 'number';
   return (
     <>
       <Sheet>
@@ -87,16 +79,7 @@ export function ConversionResult({
           <Text variant="number" tone="muted" testID="converter-given">
             {given ?? from.symbol}
           </Text>
-          <Column style={styles.figure}>
-            <Text
-              selectable
-              variant={variant}
-              tone={conversion ? 'text' : 'muted'}
-              testID="converter-result"
-            >
-              {figure}
-            </Text>
-          </Column>
+          <MainFigure text={figure} muted={!conversion} testID="converter-result" />
           <Text testID="converter-unit">{to.name}</Text>
         </Column>
         {note && (
@@ -119,7 +102,3 @@ export function ConversionResult({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { minHeight: typeScale.hero.line, justifyContent: 'center' },
-});

@@ -27,7 +27,7 @@ export function UnitsTab({ category, onCategory, ...form }: UnitsTabProps): Reac
     name: t(`units.${id as UnitId}`),
   }));
   return (
-    <>
+    <ConversionForm {...form} label={t('converter.value')} choices={choices}>
       <Select
         label={t('converter.category')}
         options={categories}
@@ -35,7 +35,6 @@ export function UnitsTab({ category, onCategory, ...form }: UnitsTabProps): Reac
         testID="converter-category"
         onChange={onCategory}
       />
-      <ConversionForm {...form} label={t('converter.value')} choices={choices} />
-    </>
+    </ConversionForm>
   );
 }

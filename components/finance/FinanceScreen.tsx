@@ -5,16 +5,16 @@ import { Screen, Segmented } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
 import { FinanceForm } from './FinanceForm';
-import type { Tab, Texts } from './forms';
+import type { Tab } from './forms';
+import { useTexts } from './useTexts';
 
 const TABS: readonly Tab[] = ['compoundInterest', 'loan'];
-const BLANK: Texts = { principal: '', rate: '', compounds: '12', years: '', months: '' };
 
 export function FinanceScreen(): ReactElement {
   const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
   const [tab, setTab] = useState<Tab>('compoundInterest');
-  const [texts, setTexts] = useState({ compoundInterest: BLANK, loan: BLANK });
+  const drafts = { compoundInterest: useTexts(), loan: useTexts() };
   return (
     <Screen title={t('tools.finance.name')} back="/tools" scrollRef={scroll}>
       <Segmented
@@ -27,13 +27,7 @@ export function FinanceScreen(): ReactElement {
         value={tab}
         onChange={setTab}
       />
-      <FinanceForm
-        key={tab}
-        tab={tab}
-        texts={texts[tab]}
-        scrollRef={scroll}
-        onEdit={(change) => setTexts((all) => ({ ...all, [tab]: { ...all[tab], ...change } }))}
-      />
+      <FinanceForm key={tab} tab={tab} scrollRef={scroll} {...drafts[tab]} />
     </Screen>
   );
 }

@@ -4,10 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Column, Notice, NumberTable, Row, Rule, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
+import { MainFigure } from './MainFigure';
 import type { Report } from './reports';
-
-/** A longer figure is set smaller, to stay on one line of a small phone. */
-const LONGEST_HERO = 14;
 
 export function ReportView({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
@@ -22,13 +20,7 @@ export function ReportView({ report }: { report: Report }): ReactElement {
           <Text variant="label" tone="muted">
             {main.label}
           </Text>
-          <Text
-            selectable
-            variant={main.text.length > LONGEST_HERO ? 'number' : 'hero'}
-            testID={`finance-${main.id}`}
-          >
-            {main.text}
-          </Text>
+          <MainFigure text={main.text} testID={`finance-${main.id}`} />
         </Column>
         <Rule />
         {others.map(({ id, label, text }) => (

@@ -81,11 +81,15 @@ export function loanReport(output: JobOutput<'loan'>, t: TFunction, style: Numbe
       label: t('finance.loan.table'),
       headings: [
         { title: '#', spokenTitle: t('finance.column.month') },
-        ...(['payment', 'interest', 'principal', 'balance'] as const).map((id) => ({
+        // Where a phone is too narrow, the column out of view is the one that hardly changes.
+        ...(['interest', 'principal', 'balance', 'payment'] as const).map((id) => ({
           title: t(`finance.column.${id}`),
         })),
       ],
-      rows: written(output.rows, style),
+      rows: written(
+        output.rows.map(([payment, ...parts]) => [...parts, payment]),
+        style,
+      ),
     },
   };
 }

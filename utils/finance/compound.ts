@@ -19,15 +19,18 @@ export interface Year {
   balance: Integer;
 }
 
+/** A power whose denominator is no more than this many digits longer than the cents is written out. */
+const SHORT_DIGITS = 500;
+
 /** cents · growth^periods, rounded half-even. */
 function grow(cents: Integer, growth: Rational, periods: Rational): Integer {
   const start = Q.fromInteger(cents);
   const step = Q.root(growth, Z.toNumber(periods.den));
   if (!step) return R.round(R.mul(start, R.pow(growth, periods)));
   const steps = Z.toNumber(periods.num);
-  // Half a cent needs the power's denominator to divide twice the cents.
-  const mayTie = Z.log10(step.den) * steps <= Z.log10(cents) + 1;
-  if (mayTie) return Q.round(Q.mul(start, Q.pow(step, steps)));
+  // Half a cent needs that denominator to divide twice the cents, so every tie is short.
+  const isShort = Z.log10(step.den) * steps <= Z.log10(cents) + SHORT_DIGITS;
+  if (isShort) return Q.round(Q.mul(start, Q.pow(step, steps)));
   return new Formula([Formula.of(step)], ([ball], precision) =>
     B.mul(B.exact(cents), B.pow(ball, steps, precision), precision),
   ).toScaled(0, true);
