@@ -144,3 +144,14 @@ test('a bad function gets its reason, stays as typed and leaves the others drawn
   await expect(page.getByTestId('function-g')).toHaveValue('y = 3+*x');
   await expect(page.getByTestId(/^curve-/)).toHaveCount(1);
 });
+
+test('a function keeps its meaning when the language changes', async ({ page }) => {
+  await openApp(page, '/tools/grapher');
+  await plot(page, 'x+1.125');
+  await page.getByTestId('tab-settings').click();
+  await page.getByRole('radio', { name: 'Italiano' }).click();
+  await page.getByTestId('tab-tools').click();
+  await expect(page.getByTestId('function-f')).toHaveValue('x+1,125');
+  await page.getByTestId('trace-right').click();
+  await expect(page.getByTestId('trace-f')).toHaveText('f(x) = 1,125');
+});

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -16,6 +17,8 @@ import { ViewControls } from './ViewControls';
 const PLOT_SHARE = 0.4;
 /** A narrower window is an upright phone, even when a keyboard has made it lower than it is wide. */
 const TWO_PANES_FROM = 560;
+/** From iOS 26 a drag to the right goes back from anywhere, which would compete with a pan. */
+const BACK_FROM_EDGE_ONLY = { fullScreenGestureEnabled: false };
 
 export function GrapherScreen(): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +61,7 @@ export function GrapherScreen(): ReactElement {
         </View>
       }
     >
+      <Stack.Screen options={BACK_FROM_EDGE_ONLY} />
       {beside ? (
         <View style={styles.panes}>
           <Frame style={styles.plot}>{plot}</Frame>

@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 
 import type { GraphFunction } from '@/types/grapher';
+import type { Locale } from '@/types/value';
+import { translateFunction } from '@/utils/plot/compile';
 import { isInView, snapped, stepped } from '@/utils/plot/trace';
 import { centredOn, homeView, panned, zoomed } from '@/utils/plot/view';
 import type { Size, View, ZoomAxes } from '@/utils/plot/view';
@@ -17,6 +19,8 @@ export const MAX_FUNCTIONS = SLOTS.length;
 
 interface GrapherState {
   functions: GraphFunction[];
+  /** The language whose marks the functions have. */
+  locale?: Locale;
   size: Size;
   /** None until the user moves it, so that the home view follows the plot's shape. */
   moved?: View;
@@ -53,6 +57,16 @@ export function editFunction(id: string, change: Partial<GraphFunction>): void {
 
 export function removeFunction(id: string): void {
   set(({ functions }) => ({ functions: functions.filter((one) => one.id !== id) }));
+}
+
+/** Rewrites the functions with another language's marks, in which 1.125x would be another line. */
+export function followLocale(to: Locale): void {
+  const { functions, locale: from = to } = useGrapher.getState();
+  set({ locale: to });
+  if (from === to) return;
+  for (const { id, expression } of functions) {
+    editFunction(id, { expression: translateFunction(expression, from, to) });
+  }
 }
 
 export function pan(right: number, down: number): void {

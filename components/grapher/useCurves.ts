@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 
 import { readableOn, useTheme } from '@/components/theme';
 import { secureRandom } from '@/services/device/random';
@@ -9,7 +9,7 @@ import type { Locale } from '@/types/value';
 import { CalcError } from '@/utils/errors';
 import { compile, type Compiled } from '@/utils/plot/compile';
 
-import { useGrapher } from './store';
+import { followLocale, useGrapher } from './store';
 
 /** A blank function has neither a curve nor a failure. */
 interface Outcome {
@@ -50,6 +50,7 @@ export function useCurves(): { entries: Entry[]; drawn: Drawn[] } {
   const functions = useGrapher((state) => state.functions);
   const locale = useLocale();
   const { surface } = useTheme().colors;
+  useLayoutEffect(() => followLocale(locale), [locale]);
   return useMemo(() => {
     const entries = functions.map((one) => ({
       ...one,

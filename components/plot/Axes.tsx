@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { MONO_ADVANCE, space, useTheme } from '@/components/theme';
-import { ticksOf, type Axis } from '@/utils/plot/ticks';
+import { labelled, ticksOf, type Axis } from '@/utils/plot/ticks';
 
 interface AxesProps {
   width: number;
@@ -40,8 +40,8 @@ const LabelText = memo(function LabelText(props: { x: number; y: number; childre
 export function Axes({ width, height, x, y, children }: AxesProps): ReactElement {
   const { colors, type } = useTheme();
   const { font, line, widthOf } = useLabelSize();
-  const across = ticksOf(x, (label) => widthOf(label) + space.xs);
-  const up = ticksOf(y, () => 2 * line);
+  const across = ticksOf(x);
+  const up = ticksOf(y);
   const lines = (atZero: boolean): string =>
     [
       ...across.map(({ value, at }) => ((value === 0) === atZero ? `M${at} 0V${height}` : '')),
@@ -53,17 +53,21 @@ export function Axes({ width, height, x, y, children }: AxesProps): ReactElement
   const labels: Label[] = [
     { key: 'x', text: x.name, left: nameLeft, top: bottom },
     { key: 'y', text: y.name, left: 0, top: 0 },
-    ...across
-      .map(({ label, at }) => ({
-        key: `x${label}`,
-        text: label,
-        left: at - widthOf(label) / 2,
-        top: bottom,
-      }))
-      .filter(({ text, left }) => left >= 0 && left + widthOf(text) <= nameLeft),
-    ...up
-      .map(({ label, at }) => ({ key: `y${label}`, text: label, left: 0, top: at - line / 2 }))
-      .filter(({ top }) => top >= line && top + line <= bottom),
+    ...labelled(
+      across,
+      (label) => widthOf(label) + space.xs,
+      ({ label, at }) => at >= widthOf(label) / 2 && at + widthOf(label) / 2 <= nameLeft,
+    ).map(({ label, at }) => ({
+      key: `x${label}`,
+      text: label,
+      left: at - widthOf(label) / 2,
+      top: bottom,
+    })),
+    ...labelled(
+      up,
+      () => 2 * line,
+      ({ at }) => at - line / 2 >= line && at + line / 2 <= bottom,
+    ).map(({ label, at }) => ({ key: `y${label}`, text: label, left: 0, top: at - line / 2 })),
   ];
   const backing = labels.map(
     ({ text, left, top }) => `M${left} ${top}h${widthOf(text)}v${line}H${left}z`,

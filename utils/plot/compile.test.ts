@@ -3,7 +3,7 @@ import { randomFillSync as random } from 'node:crypto';
 import { evaluate, FUNCTIONS, parse, rawText } from '@/utils/expression';
 import * as Q from '@/utils/rational';
 
-import { compile } from './compile';
+import { compile, translateFunction } from './compile';
 import { readingAt } from './trace';
 
 const curve = (text, locale = 'en') => compile(text, locale, random);
@@ -69,6 +69,24 @@ test.each([
   ['1,5x', 'it', 4.5],
 ])('“%s” is read in %s', (text, locale, atThree) => {
   expect(curve(text, locale).at(3)).toBe(atThree);
+});
+
+test.each([
+  ['1.0001^1000x', 2.210330785206],
+  ['x/1.0001^1000', 1.809683883866],
+  ['x^(1.0001^1000)', 2.151235387451],
+  ['(1+0.05/365)^3650*x', 3.297329627531],
+])('%s is plotted, though its constant is a very long fraction', (text, atTwo) => {
+  expect(curve(text).at(2)).toBeCloseTo(atTwo, 10);
+});
+
+test.each([
+  ['y = 1.125x+1,000', '1,125x+1000'],
+  ['gcd(12,180)x', 'gcd(12;180)x'],
+  ['y = sin(x)', 'y = sin(x)'],
+  ['0.5+*x', '0.5+*x'],
+])('“%s” is “%s” in Italian', (english, italian) => {
+  expect(translateFunction(english, 'en', 'it')).toBe(italian);
 });
 
 test('a surprising reading is shown', () => {

@@ -1,7 +1,14 @@
 /** From typed text to closures over doubles. Hermes has no `eval`, and none is needed. */
 import type { Locale } from '@/types/value';
 import { CalcError } from '@/utils/errors';
-import { isExact, parse, type SyntaxNode } from '@/utils/expression';
+import {
+  isExact,
+  localizeExpression,
+  parse,
+  type ParsedExpression,
+  type SyntaxNode,
+  type Value,
+} from '@/utils/expression';
 import { foldCharacters } from '@/utils/expression/characters';
 import { isOperation, type OperationNode } from '@/utils/expression/syntax';
 import type { Random } from '@/utils/number-theory';
@@ -69,9 +76,24 @@ const hasX = (node: SyntaxNode): boolean =>
     ? node.operands.some(hasX)
     : node.kind === 'variable' && node.name === 'x';
 
-/** Whatever does not depend on x is computed once, exactly, so it may use the whole language. */
+/**
+ * Whatever does not depend on x is computed once, exactly, so it may use the whole language. Doubles
+ * take over for a value such as 1.0001^1000, which is of modest size but too long as a fraction.
+ */
+function constantOf(node: SyntaxNode, random: Random): { value?: Value; near: number } {
+  try {
+    return exactValue(node, random);
+  } catch (error) {
+    const isLong = error instanceof CalcError && error.failure.code === 'beyondPlot';
+    const hasCurve = node.kind === 'operation' && (node.name in UNARY || node.name in BINARY);
+    const near = isLong && hasCurve ? buildOperation(node, random).at(0) : NaN;
+    if (!Number.isFinite(near) || near === 0) throw error;
+    return { near };
+  }
+}
+
 function build(node: SyntaxNode, random: Random): Curve {
-  if (!hasX(node)) return constant(exactValue(node, random).near);
+  if (!hasX(node)) return constant(constantOf(node, random).near);
   return node.kind === 'operation' ? buildOperation(node, random) : X;
 }
 
@@ -80,8 +102,8 @@ function buildOperation({ name, position, operands }: OperationNode, random: Ran
   if (name in UNARY) return unary(UNARY[name as keyof typeof UNARY], build(first, random));
   if (!(name in BINARY)) throw new CalcError('hasNoCurve', { position });
   if (name === 'power' && !hasX(rest[0])) {
-    const { value } = exactValue(rest[0], random);
-    if (isExact(value)) return unary(rationalPower(value), build(first, random));
+    const { value } = constantOf(rest[0], random);
+    if (value && isExact(value)) return unary(rationalPower(value), build(first, random));
   }
   return rest.reduce(
     (left, right) => {
@@ -89,18 +111,33 @@ function buildOperation({ name, position, operands }: OperationNode, random: Ran
         return binary(BINARY[name as keyof typeof BINARY], left, build(right, random));
       }
       // A true division, since 49 · (1/49) is not 1 in doubles. A constant 1/0 throws here.
-      if (!hasX(right)) exactValue(right, random);
+      if (!hasX(right)) constantOf(right, random);
       return binary(DIVIDE, left, build(right.operands[0], random));
     },
     build(first, random),
   );
 }
 
-/** Throws CalcError, with a position in `text`. */
-export function compile(text: string, locale: Locale, random: Random): Compiled {
+function parseFunction(text: string, locale: Locale): ParsedExpression {
   if (text.length > MAX_LENGTH) throw new CalcError('functionTooLong');
   const plain = text.replace(MATH_LETTER, (letter) => `${letter.normalize('NFKC')} `);
   const rightSide = foldCharacters(plain).replace(LEFT_SIDE, (left) => ' '.repeat(left.length));
-  const { tree, reading } = parse(rightSide, locale, { variables: ['x'] });
+  return parse(rightSide, locale, { variables: ['x'] });
+}
+
+/** Throws CalcError, with a position in `text`. */
+export function compile(text: string, locale: Locale, random: Random): Compiled {
+  const { tree, reading } = parseFunction(text, locale);
   return { ...briefly(() => build(tree, random)), tree, reading: reading?.trim() };
+}
+
+/** The function with another language's marks. Text that has none, or cannot be read, stays. */
+export function translateFunction(text: string, from: Locale, to: Locale): string {
+  if (!/[.,]/.test(text)) return text;
+  try {
+    return localizeExpression(parseFunction(text, from).expression, to);
+  } catch (error) {
+    if (error instanceof CalcError) return text;
+    throw error;
+  }
 }

@@ -139,6 +139,24 @@ test.each([
   expect(Math.max(...near.map((y) => Math.abs(y - limit)))).toBeLessThan(HOME.pixelY);
 });
 
+test.each([60, 100, 113, 125, 226, 1000, 12_345])(
+  '5sin(%dx), faster than the pixels, fills its band and is not drawn as a slower wave',
+  (frequency) => {
+    const [{ xs, ys }] = runsOf(`5sin(${frequency}x)`);
+    for (let x = -10; x < 10; x += HOME.pixelX) {
+      const near = ys.filter((_, i) => Math.abs(xs[i] - x) < 2 * HOME.pixelX);
+      expect(Math.max(...near) - Math.min(...near)).toBeGreaterThan(9);
+    }
+  },
+);
+
+test('a peak about a pixel wide reaches its height wherever it falls', () => {
+  for (let centre = 100; centre < 112; centre++) {
+    const [{ ys }] = runsOf(`5/(1+1000(x-${centre}/100)^2)`);
+    expect(Math.max(...ys)).toBeGreaterThan(4.9);
+  }
+});
+
 test('breaks too many to find leave a dot in every pixel', () => {
   const region = regionOf({ x: 0, y: 0, spanX: 1e5, spanY: 1e5 }, SIZE);
   const runs = runsOf('floor(x)', region);

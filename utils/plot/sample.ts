@@ -5,6 +5,7 @@
  * they are cleared or are far narrower than a pixel.
  */
 import type { Curve } from './compile';
+import { withPeaks } from './peaks';
 import { stretch } from './span';
 
 /** The part of the plane to be drawn, and the size of a pixel in it. */
@@ -138,6 +139,7 @@ export function sample(curve: Curve, region: Region): Run[] {
   pieces.forEach(draw);
   return runs.flatMap((whole) => {
     const [from, to] = [endOf(whole, -1, region), endOf(whole, 1, region) + 1];
-    return from < to ? { xs: whole.xs.slice(from, to), ys: whole.ys.slice(from, to) } : [];
+    const kept = { xs: whole.xs.slice(from, to), ys: whole.ys.slice(from, to) };
+    return from < to ? withPeaks(kept, curve, region) : [];
   });
 }

@@ -20,16 +20,32 @@ export interface Axis {
 /** The pixels that an axis would like for each tick. */
 const SPACING = 56;
 
-/** Round values along an axis, far enough apart for each label to have the `room` that it asks. */
-export function ticksOf({ scale, write, whole }: Axis, room: (label: string) => number): Tick[] {
+/** Round values along an axis. */
+export function ticksOf({ scale, write, whole }: Axis): Tick[] {
   const [from, to] = scale.range();
-  for (let count = Math.max(2, Math.abs(to - from) / SPACING); ; count /= 1.5) {
-    const ticks = scale
-      .ticks(count)
-      .filter((value) => !whole || Number.isInteger(value))
-      .map((value) => ({ value, at: scale(value), label: write(value) }));
-    if (ticks.length < 2) return ticks;
-    const gap = Math.abs(ticks[1].at - ticks[0].at);
-    if (ticks.every(({ label }) => room(label) <= gap)) return ticks;
-  }
+  return scale
+    .ticks(Math.max(2, Math.abs(to - from) / SPACING))
+    .filter((value) => !whole || Number.isInteger(value))
+    .map((value) => ({ value, at: scale(value), label: write(value) }));
+}
+
+/**
+ * Every nth tick, so that each label has the `room` that it asks, and only those that `fit`. They
+ * count from zero, unless that leaves fewer than the two labels which it takes to tell the scale.
+ */
+export function labelled(
+  ticks: Tick[],
+  room: (label: string) => number,
+  fits: (tick: Tick) => boolean,
+): Tick[] {
+  const inside = ticks.filter(fits);
+  if (inside.length < 2) return inside;
+  const [first, second] = ticks;
+  const step = Number((second.value - first.value).toPrecision(1));
+  const widest = Math.max(...ticks.map(({ label }) => room(label)));
+  const every = Math.ceil(widest / Math.abs(second.at - first.at));
+  const choices = Array.from({ length: every }, (_, start) =>
+    inside.filter(({ value }) => (Math.round(value / step) - start) % every === 0),
+  );
+  return choices.find(({ length }) => length >= 2) ?? choices.flat().slice(0, 1);
 }

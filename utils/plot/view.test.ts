@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { ticksOf } from './ticks';
+import { labelled, ticksOf } from './ticks';
 import { snapped, stepped } from './trace';
 import { homeView, MAX_SPAN, MIN_SPAN, panned, regionOf, scalesOf, zoomed } from './view';
 
@@ -38,7 +38,11 @@ test('labels never overlap, and tracing always steps to a short number', () => {
   fc.assert(
     fc.property(anyView, (view) => {
       const room = (label) => 8 * label.length;
-      const ticks = ticksOf({ scale: scalesOf(view, SIZE).x, write: String }, room);
+      const ticks = labelled(
+        ticksOf({ scale: scalesOf(view, SIZE).x, write: String }),
+        room,
+        () => true,
+      );
       expect(ticks.slice(1).every(({ at, label }, i) => at - ticks[i].at > room(label) - 1)).toBe(
         true,
       );
@@ -48,6 +52,17 @@ test('labels never overlap, and tracing always steps to a short number', () => {
       expect(Number(next.toPrecision(15))).toBe(next);
     }),
   );
+});
+
+test('a small phone has two labels across at every zoom, to tell the scale', () => {
+  const size = { width: 326, height: 256 };
+  const write = (value) => value.toLocaleString('en', { maximumFractionDigits: 7 });
+  const room = (label) => 7.2 * label.length + 12;
+  const fits = ({ at, label }) => at > room(label) / 2 && at + room(label) / 2 < size.width - 15;
+  for (let spanX = MAX_SPAN; spanX >= MIN_SPAN; spanX /= 1.1) {
+    const ticks = ticksOf({ scale: scalesOf({ ...HOME, spanX }, size).x, write });
+    expect(labelled(ticks, room, fits).length).toBeGreaterThanOrEqual(2);
+  }
 });
 
 test('the point under the fingers stays there', () => {
