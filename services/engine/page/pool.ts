@@ -8,7 +8,7 @@ import { Runner } from './runner';
 const RETIRE_AFTER_MS = 60_000;
 
 export interface Pool extends Transport {
-  /** Starts the calculator's worker ahead of its first job. */
+  /** Starts the calculator's worker and warms it up, ahead of its first job. */
   open(): void;
 }
 
@@ -97,7 +97,7 @@ export function createPool(): Pool {
   }
 
   return {
-    open: () => void runnerOf('calculator'),
+    open: () => runnerOf('calculator').warmUp(),
     listen: (next) => (listener = next),
     send(request) {
       if (request.kind === 'start') {

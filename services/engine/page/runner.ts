@@ -50,10 +50,14 @@ export class Runner {
     return this.grace !== undefined;
   }
 
+  warmUp(): void {
+    this.worker.postMessage(this.pack({ kind: 'warmUp' }));
+  }
+
   run(job: JobRequest): void {
     this.job = job;
     this.isIdle = false;
-    this.worker.postMessage(this.pack({ job, cancelUrls: this.cancelUrls }));
+    this.worker.postMessage(this.pack({ kind: 'run', job, cancelUrls: this.cancelUrls }));
   }
 
   cancel(): void {

@@ -4,8 +4,8 @@ import { installKernels } from '@/utils/integer';
 
 import { ValueCache } from '../jobs/value-cache';
 import { createPacker, createUnpacker, type Packed } from '../long-texts';
-import { serveJob } from './serve-job';
 import type { CancelUrls, FromWorker, ToWorker } from './protocol';
+import { serveJob } from './serve-job';
 
 declare const self: {
   onmessage(event: MessageEvent<Packed<ToWorker>>): void;
@@ -16,6 +16,8 @@ const cache = new ValueCache();
 const pack = createPacker<FromWorker>();
 const unpack = createUnpacker<ToWorker>();
 const post = (message: FromWorker): void => self.postMessage(pack(message));
+const random = (bytes: Uint8Array): void =>
+  void crypto.getRandomValues(bytes as Uint8Array<ArrayBuffer>);
 
 function loads(url: string): boolean {
   try {
@@ -31,6 +33,15 @@ function loads(url: string): boolean {
 /** A busy worker reads no messages, but it can see that a blob URL was revoked. */
 const isRevoked = ({ live, control }: CancelUrls): boolean => !loads(live) && loads(control);
 
+/** Browsers optimize only code that has already run hot. The result is thrown away. */
+function warmUp(): void {
+  const input = { text: '70000!+3^70000', locale: 'en', angle: 'deg', places: 1 } as const;
+  serveJob(
+    { id: 0, lane: 'calculator', type: 'evaluate', input },
+    { cache: new ValueCache(), post: () => {}, random, isCancelled: () => false },
+  );
+}
+
 try {
   installKernels(kernels);
 } catch {
@@ -38,11 +49,13 @@ try {
 }
 
 self.onmessage = ({ data }) => {
-  const { job, cancelUrls } = unpack(data);
+  const message = unpack(data);
+  if (message.kind === 'warmUp') return warmUp();
+  const { job, cancelUrls } = message;
   serveJob(job, {
     cache,
     post,
-    random: (bytes) => void crypto.getRandomValues(bytes as Uint8Array<ArrayBuffer>),
+    random,
     isCancelled: () => cancelUrls !== undefined && isRevoked(cancelUrls),
   });
   post({ kind: 'idle', holds: cache.fingerprints() });

@@ -6,10 +6,10 @@ export interface CancelUrls {
   control: string;
 }
 
-export interface ToWorker {
-  job: JobRequest;
-  cancelUrls?: CancelUrls;
-}
+export type ToWorker =
+  | { kind: 'run'; job: JobRequest; cancelUrls?: CancelUrls }
+  /** Gets no answer. */
+  | { kind: 'warmUp' };
 
 export type FromWorker =
   | EngineEvent

@@ -36,12 +36,20 @@ test('reports are throttled, and the last partial is never lost', () => {
 
 test('a short job never looks for a Cancel', () => {
   const isCancelled = jest.fn();
-  serve(busy(40), isCancelled);
+  serve(busy(140), isCancelled);
   expect(isCancelled).not.toHaveBeenCalled();
 });
 
 test('Cancel stops the job after its latest partial', () => {
-  expect(serve(busy(1000), () => true)).toEqual(['at 50', 0.05, 'cancelled']);
+  expect(serve(busy(1000), () => true)).toEqual([
+    'at 50',
+    0.05,
+    'at 100',
+    0.1,
+    'at 150',
+    0.15,
+    'cancelled',
+  ]);
 });
 
 test('a refused allocation is tooLarge, and a fault is internal', () => {

@@ -4,8 +4,10 @@ import { Interrupted, runJob, type JobSetting } from '../jobs/run-job';
 
 /** About half a millisecond of work on a desktop. */
 const UNITS_PER_CLOCK_READ = 500_000;
-/** How often a running job reports and looks for a Cancel. */
+/** How often a running job reports. */
 const TICK_MS = 50;
+/** Looking for a Cancel waits on another process for milliseconds, so it is done less often. */
+const TICKS_PER_POLL = 3;
 
 interface Surroundings extends Pick<JobSetting<JobType>, 'cache' | 'random'> {
   post(event: EngineEvent): void;
@@ -17,6 +19,7 @@ export function serveJob({ id, type, input }: JobRequest, around: Surroundings):
   const { cache, random, post, isCancelled } = around;
   let unitsLeft = UNITS_PER_CLOCK_READ;
   let nextTick = performance.now() + TICK_MS;
+  let ticks = 0;
   let fraction: number | undefined;
   let unsent: { partial: JobPartial<JobType> } | undefined;
 
@@ -31,7 +34,7 @@ export function serveJob({ id, type, input }: JobRequest, around: Surroundings):
     sendPartial();
     if (fraction !== undefined) post({ kind: 'progress', id, fraction });
     fraction = undefined;
-    if (isCancelled()) throw new Interrupted();
+    if (++ticks % TICKS_PER_POLL === 0 && isCancelled()) throw new Interrupted();
     nextTick = performance.now() + TICK_MS;
   }
 
