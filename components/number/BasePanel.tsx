@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { size, space, useTheme } from '@/components/theme';
@@ -31,7 +31,11 @@ const DENSE_ROW = 26;
 const LABEL_WIDTH = 30;
 
 /** A value in four bases, always the same height. A row opens all its digits. */
-export function BasePanel({ value, dense, dimmed }: BasePanelProps): ReactElement {
+export const BasePanel = memo(function BasePanel({
+  value,
+  dense,
+  dimmed,
+}: BasePanelProps): ReactElement {
   const { t } = useTranslation();
   const { colors, fontScale } = useTheme();
   const style = useNumberStyle();
@@ -86,7 +90,7 @@ export function BasePanel({ value, dense, dimmed }: BasePanelProps): ReactElemen
       )}
     </Frame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, borderRadius: 0 },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MONO_ADVANCE, typeScale, useTheme, type TextVariant } from '@/components/theme';
+import { useTheme, type TextVariant } from '@/components/theme';
 import { Text, type TextProps } from '@/components/ui';
 import { GAP, GAP_WIDTH } from '@/utils/format';
 
@@ -12,8 +12,8 @@ export interface DigitLineProps extends Omit<TextProps, 'children'> {
 
 /** One line from utils/format. Its gaps are drawn as space, so its text is only the value. */
 export function DigitLine({ text, ...props }: DigitLineProps): ReactElement {
-  const { fontScale } = useTheme();
-  const gap = { width: typeScale[props.variant].size * fontScale * MONO_ADVANCE * GAP_WIDTH };
+  const { advance } = useTheme();
+  const gap = { width: advance(props.variant) * GAP_WIDTH };
   return (
     <Text numberOfLines={1} {...props}>
       {text

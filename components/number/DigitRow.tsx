@@ -1,9 +1,9 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { size, space, useTheme } from '@/components/theme';
 import { Text } from '@/components/ui';
-import { useTranslation } from '@/services/i18n';
 import type { Locale } from '@/types/value';
 import { formatCount, rowStart, spell, writeRow, type RowPlan } from '@/utils/format';
 
@@ -18,6 +18,8 @@ export interface DigitRowProps {
   height: number;
   gutter: number;
   locale: Locale;
+  /** The list's own: the hook is slow to mount, and a fling mounts dozens of rows a frame. */
+  t: TFunction;
 }
 
 /** Spaces that neither collapse nor wrap. */
@@ -32,8 +34,8 @@ export const DigitRow = memo(function DigitRow({
   height,
   gutter,
   locale,
+  t,
 }: DigitRowProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const position = rowStart(plan, row) + 1;
   const text = fixed(writeRow(plan, row, digits).trimEnd());

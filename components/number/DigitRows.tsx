@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
-import { MONO_ADVANCE, space, typeScale, useTheme } from '@/components/theme';
+import { space, typeScale, useTheme } from '@/components/theme';
 import { Notice, Text } from '@/components/ui';
 import { useFailureText, useTranslation } from '@/services/i18n';
 import type { ShownValue } from '@/types/value';
@@ -27,15 +27,14 @@ const SPARE_ROWS = 12;
 export function DigitRows({ value, written, target }: DigitRowsProps): ReactElement {
   const { t } = useTranslation();
   const failureText = useFailureText();
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, advance } = useTheme();
   const style = useNumberStyle();
   const { onLayout, columns } = useColumns();
   const [viewHeight, setViewHeight] = useState(0);
   const view = useRef<ScrollView>(null);
 
   const positionWidth = formatCount(lengthOf(written.pieces), style.locale).length;
-  const advance = Math.ceil(typeScale.numberSmall.size * fontScale * MONO_ADVANCE);
-  const gutter = positionWidth * advance + space.lg;
+  const gutter = positionWidth * Math.ceil(advance('numberSmall')) + space.lg;
   const width = columns('number', gutter + space.xs);
   const plan = useMemo(() => planRows(written, style, width), [written, style, width]);
   const height = Math.ceil(typeScale.number.line * fontScale) + space.xs;
@@ -58,7 +57,8 @@ export function DigitRows({ value, written, target }: DigitRowsProps): ReactElem
   }, [target]);
 
   const markedRow = target && rowOf(plan, target.offset);
-  const rows = Array.from({ length: end - first }, (_, index) => first + index);
+  // Rows drawn before the view is measured would all be drawn again.
+  const rows = Array.from({ length: viewHeight && end - first }, (_, index) => first + index);
   return (
     <View
       style={[styles.fill, { backgroundColor: colors.surface }]}
@@ -80,7 +80,7 @@ export function DigitRows({ value, written, target }: DigitRowsProps): ReactElem
         {rows.map((row) => (
           <DigitRow
             key={row}
-            {...{ plan, row, height, gutter }}
+            {...{ plan, row, height, gutter, t }}
             digits={digits.slice(rowStart(plan, row), rowStart(plan, row + 1))}
             marked={target && row === markedRow ? target.offset - rowStart(plan, row) : undefined}
             top={row * height - scroll.shift}

@@ -49,6 +49,7 @@ export function DigitViewer({ name, secret, onClose, ...initial }: DigitViewerPr
         title={title}
         keepCase={name !== undefined}
         scroll={false}
+        wide={landscape}
         testID="digit-viewer"
         leading={
           <IconButton

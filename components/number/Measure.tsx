@@ -13,19 +13,37 @@ export interface MeasureProps {
   base: Base;
   /** Adds the count of bits to the count of digits. */
   showBits?: boolean;
+  /** Measures a fraction's two terms instead of its decimal. */
+  terms?: boolean;
   countTestID?: string;
 }
 
-/** The dimension line of a value: an integer's digits, or whether a decimal is exact. */
-export function Measure({ summary, base, showBits, countTestID }: MeasureProps): ReactElement {
+/** A whole part of more digits is too long to count by eye. */
+const COUNTABLE = 15;
+
+/** The dimension line of a value: its digits, or whether a short decimal is exact. */
+export function Measure({
+  summary,
+  base,
+  showBits,
+  terms,
+  countTestID,
+}: MeasureProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
+  if (summary.kind === 'fraction' && terms) {
+    const counts = { above: summary.numerator.count, below: summary.denominator.count };
+    return <DimensionLine>{t('number.terms', counts)}</DimensionLine>;
+  }
   if (summary.kind !== 'integer') {
-    const { rounded, fraction } = summary.decimal;
+    const { rounded, whole, fraction } = summary.decimal;
     const exact = summary.kind === 'fraction' && !rounded;
+    const long = whole.count > COUNTABLE;
+    const rounding = long ? t('number.inexact') : t('number.rounded', { count: fraction.length });
     return (
       <DimensionLine>
-        {exact ? t('number.exact') : t('number.rounded', { count: fraction.length })}
+        {long && `${t('number.digits', { count: whole.count })} · `}
+        {exact ? t('number.exact') : rounding}
       </DimensionLine>
     );
   }

@@ -43,6 +43,15 @@ test('a fraction has its decimal, in the locale, and no other base', async () =>
 });
 
 test.each([
+  ['3^5000/2^4000', '2,386 / 1,205 digits'],
+  ['10^300*pi', '301 digits · Rounded'],
+  ['1/3', 'Rounded, 50 places'],
+])('%s is measured as “%s”', async (text, measure) => {
+  await show(text);
+  expect(screen.getByText(measure)).toBeOnTheScreen();
+});
+
+test.each([
   ['255', 'Result: 255'],
   ['-2^100000', 'Result with 30,103 digits, starts with minus 9 9 9 0 0 2 0 9 3 0'],
   ['-1/8', 'Result: minus 1 over 8, minus 0 point 1 2 5'],

@@ -95,7 +95,11 @@ function Shown({
         {decimal && <Lines block={decimal} tone="muted" align={align} testID={partID('decimal')} />}
       </View>
       <Row>
-        <Measure {...{ summary, base, showBits }} countTestID={hero ? 'digit-count' : undefined} />
+        <Measure
+          {...{ summary, base, showBits }}
+          terms={main.cut}
+          countTestID={hero ? 'digit-count' : undefined}
+        />
         {long && hero && <ReadButton actions={actions} testID={partID('read')} />}
         {(long || hero) && (
           <IconButton

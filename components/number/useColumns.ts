@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import {
-  MONO_ADVANCE,
-  size,
-  space,
-  typeScale,
-  useTheme,
-  type TextVariant,
-} from '@/components/theme';
+import { size, space, useTheme, type TextVariant } from '@/components/theme';
 
 export interface Columns {
   onLayout(event: LayoutChangeEvent): void;
@@ -18,7 +11,7 @@ export interface Columns {
 
 /** Measures a view in characters. Until it has been laid out, it guesses from the window. */
 export function useColumns(): Columns {
-  const { fontScale } = useTheme();
+  const { advance } = useTheme();
   const guess = Math.min(useWindowDimensions().width, size.content) - 2 * space.xxl;
   const [measured, setMeasured] = useState<number>();
   return {
@@ -26,9 +19,9 @@ export function useColumns(): Columns {
     onLayout: ({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width),
     columns(variant, reserved = 0) {
       // Android and Linux round each character's advance to whole pixels.
-      const exact = typeScale[variant].size * fontScale * MONO_ADVANCE;
-      const advance = Math.max(exact, Math.round(exact));
-      return Math.max(4, Math.floor(((measured ?? guess) - reserved - 1) / advance));
+      const exact = advance(variant);
+      const widest = Math.max(exact, Math.round(exact));
+      return Math.max(4, Math.floor(((measured ?? guess) - reserved - 1) / widest));
     },
   };
 }

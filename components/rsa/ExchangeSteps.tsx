@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { copyWhole } from '@/components/number';
 import { Steps, type Step } from '@/components/steps';
-import { Button, Notice, notify, NumberTable } from '@/components/ui';
-import { copyText } from '@/services/device/clipboard';
+import { Button, Notice, NumberTable } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { Exchange, KeyNumbers } from '@/types/rsa';
 import { shorten } from '@/utils/format/shorten';
@@ -113,13 +113,6 @@ export function ExchangeSteps({ action, numbers: key, exchange }: ExchangeProps)
     text: { encrypt: [encode, encrypt, decrypt], decrypt: [decrypt, decode], sign: [encode, sign] },
   }[form][action];
 
-  function copyAll(): void {
-    copyText(imageText(exchange)).then(
-      () => notify(t('number.copied'), { kind: 'success' }),
-      () => notify(t('number.copyFailed'), { kind: 'error' }),
-    );
-  }
-
   const cameBack = action === 'encrypt' && blocks.every((block) => block.back === block.m);
   const message = form === 'text' ? t('rsa.encrypt.quoted', { text }) : shorten(back);
   return (
@@ -136,7 +129,7 @@ export function ExchangeSteps({ action, numbers: key, exchange }: ExchangeProps)
           icon="content-copy"
           label={t('rsa.encrypt.copyAll')}
           testID="rsa-copy-blocks"
-          onPress={copyAll}
+          onPress={() => copyWhole(imageText(exchange), 'ciphertext.txt')}
         />
       )}
       {action === 'decrypt' && form === 'text' && (

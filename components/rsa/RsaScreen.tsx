@@ -9,7 +9,16 @@ import {
 
 import { OneStep, StepButtons, Steps, StepViewChoice } from '@/components/steps';
 import { size, space } from '@/components/theme';
-import { Badge, Button, Column, EmptyState, Row, Screen, useReducedMotion } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  EmptyState,
+  HEADER_GROWTH,
+  Row,
+  Screen,
+  useReducedMotion,
+} from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { i18n, useTranslation } from '@/services/i18n';
 
@@ -75,7 +84,12 @@ export function RsaScreen(): ReactElement {
       back="/tools"
       actions={
         <View style={styles.label}>
-          <Badge icon="school-outline" label={t('rsa.learningOnly')} testID="rsa-learning-only" />
+          <Badge
+            icon="school-outline"
+            label={t('rsa.learningOnly')}
+            maxFontSizeMultiplier={HEADER_GROWTH}
+            testID="rsa-learning-only"
+          />
         </View>
       }
       scrollRef={scroll}
@@ -124,6 +138,6 @@ export function RsaScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '55%', margin: space.xs, marginRight: space.md },
+  label: { maxWidth: '60%', margin: space.xs, marginRight: space.md },
   hidden: { display: 'none' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MONO_ADVANCE, space, typeScale, useTheme } from '@/components/theme';
+import { space, useTheme } from '@/components/theme';
 import { Column, Text, type Tone } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
@@ -34,8 +34,8 @@ function Term({ text, tone }: { text: string; tone: Tone }): ReactElement {
 /** Breaks before "=" where it can, and between terms where it must. */
 function Line({ text, tone }: { text: string; tone: Tone }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
-  const spacing = { columnGap: typeScale.number.size * MONO_ADVANCE * fontScale * 0.75 };
+  const { fontScale, advance } = useTheme();
+  const spacing = { columnGap: advance('number') * 0.75 };
   const sides = text
     .replace(/gcd|lcm/g, (name) => t(`steps.${name as 'gcd' | 'lcm'}`))
     .split(/ (?==)/);

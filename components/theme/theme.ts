@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { BLACK, inkOn, mix, readableOn, WHITE } from './color';
-import { fonts, palettes, size, space, typeScale, type TextVariant } from './tokens';
+import { fonts, MONO_ADVANCE, palettes, size, space, typeScale, type TextVariant } from './tokens';
 
 export type Scheme = keyof typeof palettes;
 
@@ -30,6 +30,8 @@ export interface Theme {
   type: Record<TextVariant, TypeStyle>;
   /** How much the user has enlarged text. Text follows by itself; boxes sized to fit it use this. */
   fontScale: number;
+  /** The width of one character of a monospaced variant, at the user's text size. */
+  advance(variant: TextVariant): number;
 }
 
 declare module 'styled-components/native' {
@@ -70,5 +72,6 @@ export function createTheme(scheme: Scheme, accent: string, fontScale = 1): Them
       variants.map((variant) => [variant, typeStyle(variant, magnification)]),
     ) as Theme['type'],
     fontScale,
+    advance: (variant) => typeScale[variant].size * fontScale * MONO_ADVANCE,
   };
 }

@@ -19,7 +19,7 @@ export const TOOLS: readonly Tool[] = [
     id: 'sequences',
     href: '/tools/sequences',
     icon: 'format-list-numbered',
-    sample: '1, 1, 2, 3, 5, 8',
+    sample: '1, 1, 2, 3, 5',
   },
   { id: 'rsa', href: '/tools/rsa', icon: 'key-outline', sample: 'n = p × q' },
   {

@@ -10,11 +10,12 @@ export interface BadgeProps {
   label: string;
   tone?: 'muted' | 'danger' | 'success';
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
   testID?: string;
 }
 
 /** A stamp such as "secret" or "rounded". */
-export function Badge({ label, tone = 'muted', icon, testID }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'muted', icon, testID, ...text }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Row
@@ -29,7 +30,7 @@ export function Badge({ label, tone = 'muted', icon, testID }: BadgeProps): Reac
       }}
     >
       {icon && <Icon name={icon} tone={tone} size={14} />}
-      <Text variant="label" tone={tone} style={{ flexShrink: 1 }}>
+      <Text {...text} variant="label" tone={tone} style={{ flexShrink: 1 }}>
         {label}
       </Text>
     </Row>

@@ -40,13 +40,7 @@ export function Dialog({
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <SafeAreaView style={[styles.layer, styles.centre]}>
-          <Sheet
-            flush
-            title={title}
-            testID={testID}
-
-            style={styles.sheet}
-          >
+          <Sheet flush title={title} testID={testID} style={styles.sheet}>
             <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
               {children}
             </ScrollView>

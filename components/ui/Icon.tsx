@@ -15,9 +15,13 @@ export interface IconProps {
   size?: number;
 }
 
+/** Icons grow with the text, as far as fits a control. */
+const LARGEST = 1.4;
+
 /** Decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, tone = 'text', color, size = sizes.icon }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const ink = color ? readableOn(color, [colors.surface]) : colors[tone];
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={ink} />;
+  const scaled = size * Math.min(fontScale, LARGEST);
+  return <MaterialCommunityIcons aria-hidden name={name} size={scaled} color={ink} />;
 }

@@ -14,13 +14,18 @@ export interface JobStatusProps {
   label?: string;
   /** From 0 to 1. Left out or 0 when the end is not known. */
   progress?: number;
+  /** One line, for a toolbar. The label is only spoken. */
+  compact?: boolean;
   onCancel: () => void;
 }
 
 const TICK_MS = 100;
+/** As in "999 ms". */
+const USUAL_CHARACTERS = 6;
 
 function Elapsed(): ReactElement {
   const locale = useLocale();
+  const minWidth = USUAL_CHARACTERS * useTheme().advance('numberSmall');
   const [ms, setMs] = useState(0);
   useEffect(() => {
     const start = performance.now();
@@ -28,14 +33,14 @@ function Elapsed(): ReactElement {
     return () => clearInterval(timer);
   }, []);
   return (
-    <Text variant="numberSmall" tone="muted">
+    <Text variant="numberSmall" tone="muted" align="right" style={{ minWidth }}>
       {ms > 0 && formatDuration(ms, locale)}
     </Text>
   );
 }
 
 /** Mount it while a job runs: it counts the time from then. Its button's testID is `cancel`. */
-export function JobStatus({ label, progress, onCancel }: JobStatusProps): ReactElement {
+export function JobStatus({ label, progress, compact, onCancel }: JobStatusProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const name = label ?? t('common.working');
@@ -43,12 +48,14 @@ export function JobStatus({ label, progress, onCancel }: JobStatusProps): ReactE
   return (
     <Row $gap="md" testID="job-status">
       <Column $grow $gap="xs">
-        <Row $wrap $justify="space-between">
-          <Text variant="label" tone="muted" aria-hidden style={styles.label}>
-            {name}
-          </Text>
-          <Elapsed />
-        </Row>
+        {!compact && (
+          <Row $wrap $justify="space-between">
+            <Text variant="label" tone="muted" aria-hidden style={styles.label}>
+              {name}
+            </Text>
+            <Elapsed />
+          </Row>
+        )}
         <View
           accessible
           role="progressbar"
@@ -61,7 +68,13 @@ export function JobStatus({ label, progress, onCancel }: JobStatusProps): ReactE
           <View style={{ width: `${percent ?? 0}%`, backgroundColor: colors.text }} />
         </View>
       </Column>
-      <Button label={t('common.cancel')} testID="cancel" onPress={onCancel} />
+      {compact && <Elapsed />}
+      <Button
+        {...(compact && { variant: 'quiet', icon: 'stop-circle-outline' })}
+        label={t('common.cancel')}
+        testID="cancel"
+        onPress={onCancel}
+      />
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { MONO_ADVANCE, space, typeScale, useTheme } from '@/components/theme';
+import { space, useTheme } from '@/components/theme';
 import { useTranslation } from '@/services/i18n';
 
 import { Column } from './layout';
@@ -24,7 +24,7 @@ const titleWidth = ({ length }: string): number => Math.max(Math.min(length, 6),
 /** A table whose rows are numbered from 1 and whose columns fit their cells. */
 export function NumberTable({ headings, rows, ...table }: NumberTableProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useTheme();
+  const { advance } = useTheme();
   const [room, setRoom] = useState(Infinity);
   const widths = useMemo(
     () => [
@@ -37,9 +37,8 @@ export function NumberTable({ headings, rows, ...table }: NumberTableProps): Rea
     ...heading,
     characters: Math.max(widths[at], titleWidth(heading.title)),
   }));
-  const character = typeScale.numberSmall.size * MONO_ADVANCE * fontScale;
   const needed = columns.reduce(
-    (sum, { characters }) => sum + characters * character + 2 * space.sm,
+    (sum, { characters }) => sum + characters * advance('numberSmall') + 2 * space.sm,
     0,
   );
   return (

@@ -9,8 +9,8 @@ import { Text } from './Text';
 /** The edge where a tab bar already keeps content clear of the system's bars. */
 export const CoveredEdge = createContext<'bottom' | 'left' | null>(null);
 
-/** A title starts large and never scrolls away, so it grows less than other text. */
-const LARGEST_TITLE = 1.3;
+/** The header never scrolls away, so its text grows less than other text. */
+export const HEADER_GROWTH = 1.3;
 
 export interface PageProps {
   title: string;
@@ -81,7 +81,7 @@ export function Page({
               <Text
                 variant="title"
                 level={1}
-                maxFontSizeMultiplier={LARGEST_TITLE}
+                maxFontSizeMultiplier={HEADER_GROWTH}
                 keepCase={keepCase}
                 style={[styles.title, !leading && { marginLeft: space.md }]}
               >

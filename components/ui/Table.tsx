@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, View, VirtualizedList } from 'react-native';
 
-import { MONO_ADVANCE, size, space, typeScale, useTheme } from '@/components/theme';
+import { size, space, typeScale, useTheme } from '@/components/theme';
 
 import { Frame } from './layout';
 import { Text } from './Text';
@@ -38,11 +38,10 @@ export function Table({
   markedRow,
   testID,
 }: TableProps): ReactElement {
-  const { colors, fontScale } = useTheme();
-  const { size: fontSize, line } = typeScale.numberSmall;
-  const rowHeight = Math.ceil(line * fontScale) + space.md;
+  const { colors, fontScale, advance } = useTheme();
+  const rowHeight = Math.ceil(typeScale.numberSmall.line * fontScale) + space.md;
   const cellStyles = columns.map(({ characters, align = 'right' }) => ({
-    width: Math.ceil(characters * fontSize * fontScale * MONO_ADVANCE) + 2 * space.sm + 1,
+    width: Math.ceil(characters * advance('numberSmall')) + 2 * space.sm + 1,
     flexGrow: 1,
     paddingHorizontal: space.sm,
     textAlign: align,

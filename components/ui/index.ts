@@ -12,7 +12,7 @@ export { Notice, type Action } from './Notice';
 export { NotificationHost, notify } from './notify';
 export { NumberTable, type Heading } from './NumberTable';
 export { Overlay } from './Overlay';
-export { CoveredEdge, Page } from './Page';
+export { CoveredEdge, HEADER_GROWTH, Page } from './Page';
 export { Reveal } from './Reveal';
 export { Screen } from './Screen';
 export { Segmented, type Option } from './Segmented';

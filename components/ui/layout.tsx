@@ -4,6 +4,7 @@ import { styled } from 'styled-components/native';
 import { size, space } from '@/components/theme';
 
 type Gap = keyof typeof space;
+type Justify = 'space-between' | 'center' | 'flex-end';
 
 /** Children one under another. */
 export const Column = styled(View)<{ $gap?: Gap; $grow?: boolean }>`
@@ -12,7 +13,7 @@ export const Column = styled(View)<{ $gap?: Gap; $grow?: boolean }>`
 `;
 
 /** Children side by side, centred on one line unless they `$wrap`. */
-export const Row = styled(Column)<{ $wrap?: boolean; $justify?: 'space-between' | 'flex-end' }>`
+export const Row = styled(Column)<{ $wrap?: boolean; $justify?: Justify }>`
   flex-direction: row;
   align-items: center;
   flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};

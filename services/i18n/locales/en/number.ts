@@ -7,6 +7,8 @@ export const number = {
   digitUnit_other: 'digits',
   bitUnit_one: 'bit',
   bitUnit_other: 'bits',
+  terms: '{{above, grouped}} / {{below, grouped}} digits',
+  inexact: 'Rounded',
   exact: 'Exact',
   rounded_one: 'Rounded, {{count}} place',
   rounded_other: 'Rounded, {{count}} places',

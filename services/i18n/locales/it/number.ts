@@ -9,6 +9,8 @@ export const number: typeof english = {
   digitUnit_other: 'cifre',
   bitUnit_one: 'bit',
   bitUnit_other: 'bit',
+  terms: '{{above, grouped}} / {{below, grouped}} cifre',
+  inexact: 'Arrot.',
   exact: 'Esatto',
   rounded_one: 'Arrot. a {{count}} decimale',
   rounded_other: 'Arrot. a {{count}} decimali',
