@@ -1,5 +1,5 @@
 import { calculate, expectSaved, expectShown, field, paste, press } from './calculator-support';
-import { expect, openApp, test } from './support';
+import { expect, openApp, readClipboard, test } from './support';
 
 test('the keypad types at the cursor and over a selection', async ({ page }) => {
   await openApp(page);
@@ -65,6 +65,44 @@ test('a hardware keyboard works without a click, at any speed', async ({ page })
   await expectShown(page, 'Previous result', '1,000');
 });
 
+test('a typed "mod" continues from the result, and a tap at the end resumes editing', async ({
+  page,
+}) => {
+  await openApp(page);
+  await page.keyboard.type('117= mod 5');
+  await expect(field(page)).toHaveValue('ans mod 5');
+  await calculate(page, '12+3');
+  await field(page).click({ position: { x: 300, y: 20 } });
+  await press(page, '4');
+  await expectShown(page, 'Live', '46');
+});
+
+test('a long text scrolls to its fault', async ({ page }) => {
+  await openApp(page);
+  await field(page).fill(`3+*4${'+1234567890'.repeat(40)}`);
+  await press(page, '1 equals');
+  await expect(page.getByTestId('error-position')).toBeInViewport({ ratio: 0.99 });
+  await press(page, 'backspace');
+  await expectShown(page, 'Live', '60,493,826,618');
+  await calculate(page, '1234567890+'.repeat(40));
+  await expect(page.getByTestId('error-position')).toHaveText('+');
+  await expect(page.getByTestId('error-position')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a slow processor drops no keystroke', async ({ page, context }) => {
+  await openApp(page);
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+  // Every key is sent before the first has been handled.
+  await Promise.all(
+    [...'7^123456+98765=/1=-7^123456'].map((key) =>
+      session.send('Input.dispatchKeyEvent', { type: 'keyDown', key, text: key }),
+    ),
+  );
+  await expect(field(page)).toHaveValue('ans-7^123456');
+  await expectShown(page, 'Live', '98,765');
+});
+
 test('pasted text is read as people write it', async ({ page }) => {
   await openApp(page);
   await paste(page, '1234567\r\n890 × 2 =\n');
@@ -85,6 +123,16 @@ test('a paste of millions of digits is folded, and stays usable', async ({ page 
   await page.keyboard.press('Home');
   await page.keyboard.press('Delete');
   await expect(field(page)).toHaveValue(' mod 1000');
+});
+
+test('cutting a folded paste puts its digits on the clipboard', async ({ page }) => {
+  await openApp(page);
+  await paste(page, '1234567890', 500);
+  await page.keyboard.type('+1');
+  await page.keyboard.press('ControlOrMeta+A');
+  await page.keyboard.press('ControlOrMeta+X');
+  await expect(field(page)).toHaveValue('');
+  expect(await readClipboard(page)).toBe(`${'1234567890'.repeat(500)}+1`);
 });
 
 test('a paste past the limit is refused on "="', async ({ page }) => {
@@ -117,6 +165,16 @@ for (const [width, height, textScale] of [
   });
 }
 
+test('an error moves nothing on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page);
+  await calculate(page, '255');
+  const before = await page.getByTestId('base-panel').boundingBox();
+  await calculate(page, '3+*4');
+  await expect(page.getByTestId('error')).toBeVisible();
+  expect(await page.getByTestId('base-panel').boundingBox()).toEqual(before);
+});
+
 test('landscape shows the functions beside the digits, and turning keeps the text', async ({
   page,
 }) => {
@@ -126,4 +184,29 @@ test('landscape shows the functions beside the digits, and turning keeps the tex
   await page.setViewportSize({ width: 844, height: 390 });
   await press(page, 'sin 3 0 equals');
   await expectShown(page, 'Result', '1');
+});
+
+test('two thumbs lose no key when one lands before the other lifts', async ({ page, context }) => {
+  await openApp(page);
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setTouchEmulationEnabled', { enabled: true, maxTouchPoints: 2 });
+  /** A start names every finger that is down, and an end those that lift. */
+  async function touch(type: 'touchStart' | 'touchEnd', ...digits: number[]): Promise<void> {
+    const touchPoints = await Promise.all(
+      digits.map(async (id) => {
+        const { x = 0, y = 0 } = (await page.getByTestId(`key-${id}`).boundingBox()) ?? {};
+        return { id, x: x + 24, y: y + 24 };
+      }),
+    );
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+  await touch('touchStart', 7);
+  await touch('touchStart', 7, 3);
+  await touch('touchEnd', 7);
+  await touch('touchStart', 3, 7);
+  await touch('touchEnd', 3);
+  await touch('touchEnd', 7);
+  await touch('touchStart', 5);
+  await touch('touchEnd', 5);
+  await expect(field(page)).toHaveValue('7375');
 });

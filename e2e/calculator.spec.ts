@@ -65,11 +65,11 @@ test('acceptance 12: cancelling a long job', async ({ page }) => {
   await field(page).fill('1000000!');
   await expect(page.getByTestId('note-large')).toContainText('Press = to confirm');
   await press(page, 'equals');
-  // The factorial can finish before a pointer reaches Cancel, so Escape follows in the same task.
+  // The factorial can finish before a pointer reaches Cancel, so it is pressed in the same task.
   await page.getByTestId('confirm').evaluate(async (button: HTMLElement) => {
     button.click();
     await Promise.resolve();
-    document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape', bubbles: true }));
+    document.querySelector<HTMLElement>('[data-testid="cancel"]')?.click();
   });
   await expect(page.getByTestId('cancelled')).toBeVisible({ timeout: 1000 });
   await expect(field(page)).toHaveValue('1000000!');

@@ -3,7 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 
 import { ThemeProvider } from '@/components/theme';
-import { clear, useCalculator } from '@/services/calculator';
+import { clear, putText, useCalculator } from '@/services/calculator';
 import { fullText } from '@/services/calculator/draft';
 
 import { CalculatorScreen } from './CalculatorScreen';
@@ -70,6 +70,14 @@ test("a keyboard's = evaluates, and the field's late echoes do not move the curs
   edit('ans+1');
   expect(draft()).toMatchObject({ text: 'ans+1', ...caret(5) });
   expect(screen.getByTestId('base-dec')).toHaveTextContent('8');
+});
+
+test('a tap inside a folded paste, reported as a change, keeps the paste', () => {
+  const digits = '1234567890'.repeat(150);
+  act(() => putText(`1+${digits}`));
+  act(() => useCalculator.setState({ draft: { ...draft(), ...caret(0) } }));
+  edit(draft().text, 6);
+  expect(fullText(draft())).toBe(`1+${digits}`);
 });
 
 test('a paste that the system cut short is completed from the clipboard', async () => {

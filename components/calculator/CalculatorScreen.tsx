@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ConfirmLarge } from '@/components/engine';
-import { size, useTheme } from '@/components/theme';
+import { size, space, useTheme } from '@/components/theme';
 import { Screen } from '@/components/ui';
 import { applySettings, cancel, confirm, useCalculator } from '@/services/calculator';
 import { useTranslation } from '@/services/i18n';
@@ -44,6 +44,7 @@ export function CalculatorScreen(): ReactElement {
   useAppliedSettings();
 
   const landscape = width > height;
+  const dense = height < ROOMY_FROM;
   const extended = landscape && width >= EXTENDED_FROM;
   // A phone has no room for both keyboards and the result.
   const keypadShown = !systemKeyboard || Platform.OS === 'web';
@@ -69,6 +70,7 @@ export function CalculatorScreen(): ReactElement {
             <View
               style={[
                 styles.field,
+                !dense && styles.roomyField,
                 !untouched && styles.grow,
                 { backgroundColor: colors.surface, borderColor: colors.line },
               ]}
@@ -76,7 +78,7 @@ export function CalculatorScreen(): ReactElement {
               <ExpressionField systemKeyboard={systemKeyboard} onKeyboardHidden={hideKeyboard} />
               <Remarks />
             </View>
-            {untouched ? <Examples /> : <ResultArea dense={height < ROOMY_FROM} />}
+            {untouched ? <Examples /> : <ResultArea dense={dense} />}
           </ScrollView>
           <Toolbar systemKeyboard={systemKeyboard} onToggleKeyboard={toggleKeyboard} />
         </View>
@@ -96,4 +98,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   grow: { flexGrow: 1 },
   field: { borderBottomWidth: size.line },
+  roomyField: { paddingVertical: space.sm },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space, useTheme } from '@/components/theme';
-import { Chip, Text } from '@/components/ui';
+import { ExampleChips, Text } from '@/components/ui';
 import { putText } from '@/services/calculator';
 import { useTranslation } from '@/services/i18n';
 
@@ -22,15 +22,7 @@ export const Examples = memo(function Examples(): ReactElement {
         {t('calculator.empty.message')}
       </Text>
       <View style={styles.examples}>
-        {EXAMPLES.map((expression) => (
-          <Chip
-            key={expression}
-            mono
-            label={expression}
-            spokenLabel={t('calculator.empty.example', { expression })}
-            onPress={() => putText(expression)}
-          />
-        ))}
+        <ExampleChips centred expressions={EXAMPLES} onChoose={putText} />
       </View>
     </View>
   );
@@ -48,11 +40,5 @@ const styles = StyleSheet.create({
     borderRadius: size.radius,
     borderStyle: 'dashed',
   },
-  examples: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: space.sm,
-    marginTop: space.sm,
-  },
+  examples: { marginTop: space.sm },
 });

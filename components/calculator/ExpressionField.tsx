@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 
+import { NUMBER_INPUT } from '@/components/number';
 import { space, useTheme } from '@/components/theme';
 import { useCalculator } from '@/services/calculator';
 import { useTranslation } from '@/services/i18n';
@@ -15,15 +16,17 @@ interface ExpressionFieldProps {
 
 /** Longer text is set smaller. */
 const LONGEST_LARGE = 42;
+/** So is any text that the user has enlarged by this much. */
+const ENLARGED = 1.4;
 const VISIBLE_LINES = 3;
-const PADDING = 6;
+const PADDING = space.xs;
 
 export function ExpressionField({
   systemKeyboard,
   onKeyboardHidden,
 }: ExpressionFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, type } = useTheme();
+  const { colors, type, fontScale } = useTheme();
   const draft = useCalculator((state) => state.draft);
   const entered = useCalculator((state) => state.entered);
   const fault = useCalculator(({ run }) => (run.state === 'failed' ? run.range : undefined));
@@ -53,7 +56,8 @@ export function ExpressionField({
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [systemKeyboard, onKeyboardHidden]);
 
-  const face = draft.text.length > LONGEST_LARGE ? type.number : type.numberLarge;
+  const small = draft.text.length > LONGEST_LARGE || fontScale >= ENLARGED;
+  const face = small ? type.number : type.numberLarge;
   return (
     <FieldInput
       ref={input}
@@ -68,17 +72,18 @@ export function ExpressionField({
         paddingVertical: PADDING,
       }}
       inputProps={{
+        ...NUMBER_INPUT,
+        // Android's keyboard for expressions is a password's, which keeps the text on one line.
+        keyboardType: Platform.select({ ios: NUMBER_INPUT.keyboardType }),
         testID: 'expression',
         'aria-label': t('calculator.expression'),
         placeholder: t('calculator.placeholder'),
         placeholderTextColor: colors.muted,
         cursorColor: colors.accentInk,
-        selectionColor: colors.accentInk,
+        // iOS thins this colour for the selection itself. Android paints it as it is given.
+        selectionColor: Platform.OS === 'android' ? colors.pressed : colors.accentInk,
+        selectionHandleColor: colors.accentInk,
         multiline: true,
-        autoCapitalize: 'none',
-        autoComplete: 'off',
-        autoCorrect: false,
-        spellCheck: false,
         smartInsertDelete: false,
         disableFullscreenUI: true,
         enterKeyHint: 'done',

@@ -3,6 +3,7 @@ import { Text, TextInput, type TextInputChangeEvent } from 'react-native';
 
 import {
   LONGEST_SHOWN,
+  resumeEditing,
   select,
   submit,
   textChanged,
@@ -40,9 +41,15 @@ export function FieldInput({
     if (refusals > 0 && useCalculator.getState().draft.text === '') ref.current?.clear();
   }, [refusals, ref]);
 
+  function onSelection(selection: Range): void {
+    if (performance.now() - changedAt.current > ECHO_MS) select(selection);
+  }
+
   function onChange({ nativeEvent }: TextInputChangeEvent): void {
     // Both platforms send the selection with a change, though the type leaves it out.
     const { text, selection } = nativeEvent as typeof nativeEvent & { selection: Range };
+    // iOS can report a move of the cursor as a change too.
+    if (text === useCalculator.getState().draft.text) return onSelection(selection);
     changedAt.current = performance.now();
     if (text.length < MAX_LENGTH) textChanged(text, selection.end);
     else void completePaste(text.slice(draft.selection.start, selection.end));
@@ -59,10 +66,9 @@ export function FieldInput({
       showSoftInputOnFocus={systemKeyboard}
       submitBehavior="submit"
       onSubmitEditing={submit}
+      onPressIn={resumeEditing}
       onChange={onChange}
-      onSelectionChange={({ nativeEvent }) => {
-        if (performance.now() - changedAt.current > ECHO_MS) select(nativeEvent.selection);
-      }}
+      onSelectionChange={({ nativeEvent }) => onSelection(nativeEvent.selection)}
       style={[textStyle, { maxHeight }]}
     >
       <Text style={{ textDecorationColor: refusals % 2 ? 'white' : 'black' }}>

@@ -1,10 +1,12 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, TextInput, type TextStyle } from 'react-native';
 
+import { space } from '@/components/theme';
 import { select, textChanged } from '@/services/calculator';
 
 import type { FieldInputProps } from './field-input';
 import { MarkedText } from './MarkedText';
+import { showCharacter } from './show-character';
 import { useBrowserInput } from './useBrowserInput';
 
 /**
@@ -25,17 +27,20 @@ export function FieldInput({
   useImperativeHandle(ref, () => input.current as TextInput, []);
   useBrowserInput(input);
 
-  const caret = { caretColor: inputProps.cursorColor } as TextStyle;
+  // A browser follows the cursor only when it moved the cursor itself.
+  useEffect(() => {
+    const before = Math.max(0, draft.selection.end - 1);
+    const frame = requestAnimationFrame(() => {
+      if (!scroller.current || draft.selection.start < draft.selection.end) return;
+      showCharacter(scroller.current.getScrollableNode(), before, space.xs);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [draft]);
+
+  // The caret shows the focus. Only an inline style outranks the page's focus ring.
+  const caret = { caretColor: inputProps.cursorColor, outlineWidth: 0 } as TextStyle;
   return (
-    <ScrollView
-      ref={scroller}
-      style={{ maxHeight }}
-      onContentSizeChange={() => {
-        if (draft.selection.end === draft.text.length) {
-          scroller.current?.scrollToEnd({ animated: false });
-        }
-      }}
-    >
+    <ScrollView ref={scroller} style={{ maxHeight, flexGrow: 0 }}>
       <Text aria-hidden style={textStyle}>
         <MarkedText draft={draft} fault={fault} />
         {'\u200B'}
@@ -55,5 +60,5 @@ export function FieldInput({
 }
 
 const styles = StyleSheet.create({
-  input: { color: 'transparent', overflow: 'hidden', outlineWidth: 0 },
+  input: { color: 'transparent', overflow: 'hidden' },
 });

@@ -9,6 +9,7 @@ import type { Locale } from '@/types/value';
 
 import { KeyLabel } from './KeyLabel';
 import { faceOf, isDigitKey, type KeyId } from './keys';
+import { useRolloverKey } from './rollover';
 
 interface KeyProps {
   id: KeyId;
@@ -64,8 +65,10 @@ export function Key({ id, locale, onTyped }: KeyProps): ReactElement {
     onTyped?.();
   }
 
+  const ref = useRolloverKey(press);
   return (
     <Touchable
+      ref={ref}
       label={spokenName()}
       testID={`key-${id}`}
       accented={tone === 'accent'}

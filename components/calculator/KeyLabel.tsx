@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
-import { typeStyle, useTheme, type TextVariant } from '@/components/theme';
+import type { TextVariant } from '@/components/theme';
 import { Text, type Tone } from '@/components/ui';
 
 interface KeyLabelProps {
@@ -12,7 +11,6 @@ interface KeyLabelProps {
 
 /** Keys cannot grow, so their labels follow the user's text size only as far as they fit. */
 export function KeyLabel({ variant, tone, children }: KeyLabelProps): ReactElement {
-  const { fontScale } = useTheme();
   const most = children.length <= 2 ? 1.4 : 1.15;
   return (
     <Text
@@ -21,7 +19,6 @@ export function KeyLabel({ variant, tone, children }: KeyLabelProps): ReactEleme
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={most}
-      style={Platform.OS === 'web' && typeStyle(variant, Math.min(fontScale, most))}
     >
       {children}
     </Text>

@@ -15,6 +15,7 @@ import {
   type KeyPage,
   type KeyRows,
 } from './keys';
+import { ROLLOVER } from './rollover';
 
 const PAGE_LABELS: Record<KeyPage, string> = {
   digits: '123',
@@ -105,6 +106,7 @@ export const Keypad = memo(function Keypad({ extended }: { extended: boolean }):
   const { colors } = useTheme();
   return (
     <View
+      {...ROLLOVER}
       role="group"
       aria-label={t('calculator.keypad')}
       testID="keypad"

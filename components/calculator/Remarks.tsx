@@ -102,6 +102,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
+    // It tucks into the field's padding, so that one line moves nothing on a small phone.
+    marginTop: -space.xs,
     paddingBottom: space.xs,
   },
   text: { flex: 1 },

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { BasePanel, useSpokenValue, ValueView } from '@/components/number';
-import { space, useTheme } from '@/components/theme';
+import { size, space, useTheme } from '@/components/theme';
 import { Row, Text } from '@/components/ui';
 import { displayOf, useCalculator } from '@/services/calculator';
 import { announce } from '@/services/device/announce';
 import { useTranslation } from '@/services/i18n';
+
+import { useLasting } from './useLasting';
 
 /** Screen readers hear a result on "=", never a preview. */
 function useAnswerAnnouncement(): void {
@@ -28,12 +30,15 @@ export const ResultArea = memo(function ResultArea({ dense }: { dense: boolean }
   useAnswerAnnouncement();
 
   const blank = !result && caption !== 'pending';
-  const dimmed = !current || caption === 'soFar';
   // A value that is about to be replaced must not be copied as the new one.
   const outdated = caption === 'pending';
+  // A live value that is replaced at once is not dimmed, or it would blink at every key.
+  const wasLive = useCalculator(({ preview }) => preview.state === 'pending' && !!preview.outdated);
+  const overdue = useLasting(outdated);
+  const dimmed = wasLive ? overdue : !current || caption === 'soFar';
   const name = current ? undefined : t('calculator.caption.previous');
   return (
-    <View style={styles.area}>
+    <View style={[styles.area, !dense && styles.roomy]}>
       <Row $gap="sm" style={[styles.inset, { minHeight: type.label.lineHeight }]}>
         <Text variant="label" tone={caption === 'result' ? 'text' : 'muted'} testID="caption">
           {!blank && t(`calculator.caption.${caption}`)}
@@ -55,7 +60,8 @@ export const ResultArea = memo(function ResultArea({ dense }: { dense: boolean }
 });
 
 const styles = StyleSheet.create({
-  area: { paddingHorizontal: space.sm, paddingTop: space.xs },
+  area: { paddingHorizontal: space.sm, paddingTop: size.line },
+  roomy: { paddingTop: space.sm, gap: space.xs },
   inset: { paddingHorizontal: space.xs },
   inert: { pointerEvents: 'none' },
 });

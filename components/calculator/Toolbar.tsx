@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '@/components/theme';
@@ -10,14 +10,13 @@ import { useSettings } from '@/services/settings';
 
 import { KeyLabel } from './KeyLabel';
 import { pasteClipboard } from './paste';
+import { useLasting } from './useLasting';
 
 interface ToolbarProps {
   systemKeyboard: boolean;
   onToggleKeyboard: () => void;
 }
 
-/** A calculation that ends sooner shows no progress bar, which would only flash. */
-const PROGRESS_DELAY_MS = 120;
 /** A narrower row leaves Paste to the field's own menu, so that the rest stay thumb-sized. */
 const ALL_TOOLS_WIDTH = 6 * size.control;
 
@@ -88,29 +87,26 @@ function Progress(): ReactElement {
   const progress = useCalculator(({ run }) => (run.state === 'running' ? run.progress : undefined));
   return (
     <View style={styles.progress}>
-      <JobStatus label={t('calculator.caption.pending')} progress={progress} onCancel={cancel} />
+      <JobStatus
+        compact
+        label={t('calculator.caption.pending')}
+        progress={progress}
+        onCancel={cancel}
+      />
     </View>
   );
 }
 
 /** The row above the keys. Progress and Cancel take its place while a calculation runs. */
 export const Toolbar = memo(function Toolbar(props: ToolbarProps): ReactElement {
-  const running = useCalculator(({ run }) => run.state === 'running');
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!running) return;
-    const timer = setTimeout(() => setSlow(true), PROGRESS_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [running]);
-  return <View style={styles.bar}>{running && slow ? <Progress /> : <Tools {...props} />}</View>;
+  const slow = useLasting(useCalculator(({ run }) => run.state === 'running'));
+  const large = useCalculator(({ run }) => run.state === 'running' && run.large);
+  return <View style={styles.bar}>{slow || large ? <Progress /> : <Tools {...props} />}</View>;
 });
 
 const styles = StyleSheet.create({
   bar: { minHeight: size.control, justifyContent: 'center' },
   angle: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   gap: { flex: 1 },
-  progress: { paddingHorizontal: space.md },
+  progress: { paddingLeft: space.md, paddingRight: space.xs },
 });

@@ -1,7 +1,17 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, type RefObject } from 'react';
 
-import { escape, insertText, LONGEST_UNFOLDED, select, submit } from '@/services/calculator';
+import {
+  backspace,
+  escape,
+  fullText,
+  insertText,
+  LONGEST_UNFOLDED,
+  resumeEditing,
+  select,
+  submit,
+  useCalculator,
+} from '@/services/calculator';
 
 const CONTROL = 'a, button, [role="button"], [role="radio"], [role="tab"]';
 /** Pressing these leaves the focus, and so the cursor, in the field. */
@@ -35,6 +45,7 @@ export function useBrowserInput(inputRef: RefObject<HTMLTextAreaElement | null>)
         if ((key === 'Enter' || key === ' ') && within(event, CONTROL)) return;
         if (key === 'Enter') instead(event, submit);
         else if (key === 'Escape') instead(event, escape);
+        else if (/^(End|ArrowRight)$/.test(key) && event.target === field) resumeEditing();
         else if (key.length === 1 || key === 'Backspace' || key === 'Dead') focus();
       }
 
@@ -54,11 +65,26 @@ export function useBrowserInput(inputRef: RefObject<HTMLTextAreaElement | null>)
         focus();
       }
 
+      /** A fold's label is no use elsewhere, so the clipboard gets the text that it stands for. */
+      function onCopy(event: ClipboardEvent): void {
+        if (event.target !== field) return;
+        readSelection();
+        const { draft } = useCalculator.getState();
+        const text = draft.text.slice(draft.selection.start, draft.selection.end);
+        const unfolded = fullText({ ...draft, text });
+        if (unfolded === text) return;
+        instead(event, () => event.clipboardData?.setData('text/plain', unfolded));
+        if (event.type === 'cut') backspace();
+      }
+
       const listening = new AbortController();
       const options = { capture: true, signal: listening.signal };
       document.addEventListener('keydown', onKeyDown, options);
       document.addEventListener('beforeinput', onBeforeInput, options);
       document.addEventListener('paste', onPaste, options);
+      field.addEventListener('pointerdown', resumeEditing, options);
+      document.addEventListener('copy', onCopy, options);
+      document.addEventListener('cut', onCopy, options);
       document.addEventListener(
         'mousedown',
         (event) => within(event, KEYS) && instead(event, focus),

@@ -180,6 +180,16 @@ describe('a reopened calculation', () => {
     expect([shown(), state().pinned]).toEqual([['live', '0.75'], {}]);
   });
 
+  test.each([
+    ['a keyboard', (text) => calculator.textChanged(text, text.length)],
+    ['a paste', calculator.insertText],
+  ])('gives up its angle unit when %s writes over all of it', (_, write) => {
+    calculator.openRecipe({ expression: 'cos(0)', angle: 'rad' });
+    calculator.select({ start: 0, end: 6 });
+    write('sin(30)');
+    expect(shown()).toEqual(['live', '0.5']);
+  });
+
   test('of a long expression is folded', async () => {
     const expression = `${'9'.repeat(200_000)}+1`;
     calculator.openRecipe({ expression, angle: 'deg' });
@@ -206,6 +216,19 @@ describe('a change of settings', () => {
     type('1÷3=');
     change({ decimalPlaces: 2 });
     expect(shown()).toEqual(['result', '0.33']);
+  });
+
+  test.each([
+    ['2^100000÷2^100000÷3', { decimalPlaces: 2 }, ['result', '0.33']],
+    ['2^100000÷2^100000×sin(90)', { angleUnit: 'rad' }, ['live', '0.8940']],
+  ])('reaches %s while it is being calculated', async (text, settings, expected) => {
+    change({});
+    putText(text);
+    submit();
+    change(settings);
+    await idle();
+    await moment();
+    expect(shown()).toEqual(expected);
   });
 
   test('previews an entered angle in the new unit, with the same ans', () => {

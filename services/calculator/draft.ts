@@ -80,7 +80,7 @@ export function draftOf(text: string): Draft {
   return replaceRange(EMPTY_DRAFT, EMPTY_DRAFT.selection, text);
 }
 
-/** What to highlight in the field for a position in the full text. Empty at the very end. */
+/** What to highlight in the field for a position in the full text. Past its end, its last character. */
 export function rangeOfPosition(draft: Draft, position: number): Range {
   let start = position;
   for (const fold of foldRanges(draft)) {
@@ -89,5 +89,7 @@ export function rangeOfPosition(draft: Draft, position: number): Range {
     start -= fold.length - (fold.end - fold.start);
   }
   const token = /^(?:[a-z]+|[\d.,]+|[^])/iu.exec(draft.text.slice(start));
-  return { start, end: start + (token?.[0].length ?? 0) };
+  if (token) return { start, end: start + token[0].length };
+  const end = draft.text.trimEnd().length;
+  return aroundFolds(draft, { start: end - 1, end });
 }

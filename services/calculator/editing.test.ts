@@ -25,6 +25,7 @@ test.each([
   ['2×ans|', '2×|'],
   ['2×(|', '2×|'],
   ['0xFACE|', '0xFAC|'],
+  ['2𝜋|', '2|'],
 ])('backspace turns %s into %s', (before, after) => {
   expect(backspace(parse(before))).toEqual(parse(after));
 });

@@ -9,14 +9,14 @@ export interface Change {
 }
 
 const WORDS = ['mod', 'ans', 'pi', ...Object.keys(FUNCTIONS).map((name) => `${name}\\(?`)];
-/** What one key types, where that is more than a character. The leftmost match is the longest. */
-const KEY_TEXT = new RegExp(`(?: mod |[,;] |√\\(|${WORDS.join('|')})$`, 'i');
+/** What one key types, or else one character. The leftmost match is the longest. */
+const KEY_TEXT = new RegExp(`(?: mod |[,;] |√\\(|${WORDS.join('|')}|[^])$`, 'iu');
 
 /** The selection, or else the one unit before the cursor. */
 function unitBefore(draft: Draft): Range {
   const { start, end } = draft.selection;
   if (start < end || start === 0) return draft.selection;
-  const from = KEY_TEXT.exec(draft.text.slice(0, start))?.index ?? start - 1;
+  const from = draft.text.slice(0, start).search(KEY_TEXT);
   return aroundFolds(draft, { start: from, end });
 }
 

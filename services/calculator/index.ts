@@ -1,6 +1,13 @@
 /** The Calculator's state. Other screens need only `putText` and `openRecipe`. */
 export { displayOf } from './display';
-export { foldRanges, LONGEST_SHOWN, LONGEST_UNFOLDED, type Draft, type Range } from './draft';
+export {
+  foldRanges,
+  fullText,
+  LONGEST_SHOWN,
+  LONGEST_UNFOLDED,
+  type Draft,
+  type Range,
+} from './draft';
 export { applySettings, setAngleUnit } from './settings';
 export { useCalculator } from './state';
 export { cancel, confirm, openRecipe, submit } from './submit';
@@ -12,6 +19,7 @@ export {
   moveCursor,
   pressKey,
   putText,
+  resumeEditing,
   select,
   textChanged,
 } from './typing';

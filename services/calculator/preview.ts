@@ -1,14 +1,16 @@
+import type { Draft } from './draft';
 import { withoutLooseEnd } from './editing';
 import { evaluate, type Outcome, stopEvaluating } from './evaluation';
-import { inputOf, NO_PREVIEW, type Preview, useCalculator } from './state';
+import { inputOf, isBusy, NO_PREVIEW, type Preview, useCalculator } from './state';
 
 /** Nobody asked for a preview, so it may not drain the battery. */
 const GIVE_UP_MS = 10_000;
-/** Sending megabytes to the engine takes longer than a keystroke, so it waits for a pause. */
+/** Sending megabytes to the engine takes longer than a keystroke, so typing waits for a pause. */
 const LONG_TEXT = 100_000;
 const PAUSE_MS = 200;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
+const previewedFolds = new WeakSet<Draft['folds']>();
 
 function show(preview: Preview): void {
   clearTimeout(timer);
@@ -43,12 +45,14 @@ function startPreview(): void {
 /** Brings the preview up to date. A small expression has its value when this returns. */
 export function refreshPreview(): void {
   const { draft, entered, run } = useCalculator.getState();
-  if (entered || run.state === 'running' || run.state === 'confirming') return;
+  if (entered || isBusy(run)) return;
   awaitValue();
   const long = Object.entries(draft.folds).some(
     ([label, run]) => run.length > LONG_TEXT && draft.text.includes(label),
   );
   if (!long) return startPreview();
   stopEvaluating();
-  timer = setTimeout(startPreview, PAUSE_MS);
+  const justPasted = !previewedFolds.has(draft.folds);
+  previewedFolds.add(draft.folds);
+  timer = setTimeout(startPreview, justPasted ? 0 : PAUSE_MS);
 }

@@ -10,8 +10,6 @@ import { IDLE, useCalculator } from './state';
 
 const { getState, setState } = useCalculator;
 
-let shownPlaces: number | undefined;
-
 /** The draft with another language's marks, if it can be read at once and for certain. */
 function translate(draft: Draft, from: Locale, to: Locale): Draft | undefined {
   if (!/[.,]/.test(fullText(draft))) return draft;
@@ -41,15 +39,14 @@ function followAngle(): void {
 async function followPlaces(): Promise<void> {
   const { answer } = getState();
   const places = useSettings.getState().decimalPlaces;
-  if (places === shownPlaces) return;
-  shownPlaces = places;
-  if (!answer || answer.summary.kind === 'integer') return;
+  if (!answer || answer.places === places || answer.summary.kind === 'integer') return;
   const { expression: text, ...context } = answer.recipe;
   const input = { ...context, text, locale: 'en', places } as const;
   const outcome =
     runInline('evaluate', input) ?? (await startJob('evaluate', input, { lane: 'digits' }).outcome);
-  if (outcome.state !== 'done' || getState().answer?.recipe !== answer.recipe) return;
-  setState({ answer: { ...answer, summary: outcome.output.summary } });
+  const wanted = getState().answer === answer && useSettings.getState().decimalPlaces === places;
+  if (outcome.state !== 'done' || !wanted) return;
+  setState({ answer: { ...answer, places, summary: outcome.output.summary } });
 }
 
 /** Call this when the language, angle unit, decimal places or maximum digits change. */

@@ -32,7 +32,8 @@ export type Preview =
 /** What has become of the last "=". */
 export type Run =
   | { state: 'idle' }
-  | { state: 'running'; progress?: number }
+  /** `large`: the user was asked first. */
+  | { state: 'running'; large: boolean; progress?: number }
   | { state: 'confirming'; estimatedDigits: number }
   | { state: 'cancelled' }
   | { state: 'failed'; failure: Failure; range?: Range };
@@ -40,8 +41,8 @@ export type Run =
 export interface CalculatorState extends Source {
   /** "=" was pressed on this text: a digit now starts afresh, and an operator continues. */
   entered: boolean;
-  /** The last result, which `ans` stands for. */
-  answer?: Result;
+  /** The last result, which `ans` stands for, and the decimal places that it was given. */
+  answer?: Result & { places: number };
   /** Goes up with each "=" that gives a result. */
   answerCount: number;
   preview: Preview;
@@ -50,6 +51,8 @@ export interface CalculatorState extends Source {
 
 export const NO_PREVIEW: Preview = { state: 'none' };
 export const IDLE: Run = { state: 'idle' };
+
+export const isBusy = ({ state }: Run): boolean => state === 'running' || state === 'confirming';
 
 export function freshSource(draft = EMPTY_DRAFT): Source {
   return { draft, locale: currentLocale(), pinned: {} };

@@ -4,9 +4,10 @@ import { currentLocale } from '@/services/settings';
 import type { Recipe } from '@/types/value';
 import { localizeExpression } from '@/utils/expression';
 
-import { draftOf, rangeOfPosition } from './draft';
+import { caretAt, draftOf, rangeOfPosition } from './draft';
 import { evaluate, type Outcome, stopEvaluating } from './evaluation';
 import { awaitValue, refreshPreview } from './preview';
+import { applySettings } from './settings';
 import {
   IDLE,
   inputOf,
@@ -22,6 +23,9 @@ interface Submission extends Source {
   confirmed: boolean;
   save: boolean;
 }
+
+/** Longer text scrolls in the field. */
+const SURELY_IN_VIEW = 45;
 
 const { getState, setState } = useCalculator;
 
@@ -44,6 +48,13 @@ function abandon(run: Run, preview = NO_PREVIEW): void {
   refreshPreview();
 }
 
+/** The field keeps its cursor in view, so in a long text the cursor goes to the fault. */
+function revealFault(): void {
+  const { draft, run } = getState();
+  if (run.state !== 'failed' || !run.range || draft.text.length <= SURELY_IN_VIEW) return;
+  setState({ draft: { ...draft, selection: caretAt(run.range.end) } });
+}
+
 function finish(outcome: Outcome, places: number): void {
   const [submission] = submissions;
   switch (outcome.state) {
@@ -56,12 +67,13 @@ function finish(outcome: Outcome, places: number): void {
       const { position } = failure;
       const range =
         position === undefined ? undefined : rangeOfPosition(submission.draft, position);
-      return abandon({ state: 'failed', failure, range });
+      abandon({ state: 'failed', failure, range });
+      return revealFault();
     }
     case 'done':
       submissions.shift();
       setState(({ answerCount }) => ({
-        answer: outcome.output,
+        answer: { ...outcome.output, places },
         answerCount: answerCount + 1,
         run: IDLE,
         preview: NO_PREVIEW,
@@ -69,17 +81,18 @@ function finish(outcome: Outcome, places: number): void {
       if (submission.save) {
         void saveValue(outcome.output, { kind: 'calc', durationMs: outcome.ms, places });
       }
-      return submissions.length > 0 ? runFirst() : refreshPreview();
+      // Settings may have changed while it ran.
+      return submissions.length > 0 ? runFirst() : applySettings();
   }
 }
 
-function runFirst(): void {
+function runFirst(large = false): void {
   const [submission] = submissions;
   const input = inputOf(submission);
   awaitValue();
-  setState({ run: { state: 'running' } });
+  setState({ run: { state: 'running', large } });
   evaluate(submission.confirmed ? { ...input, maxDigits: undefined } : input, {
-    onProgress: (progress) => setState({ run: { state: 'running', progress } }),
+    onProgress: (progress) => setState({ run: { state: 'running', large, progress } }),
     onOutcome: (outcome) => finish(outcome, input.places),
   });
 }
@@ -113,7 +126,7 @@ export function openRecipe({ expression, angle, ans }: Recipe): void {
 export function confirm(): void {
   if (getState().run.state !== 'confirming') return;
   submissions[0].confirmed = true;
-  runFirst();
+  runFirst(true);
 }
 
 /** Stops a running calculation, or declines one that asks first. Does nothing otherwise. */

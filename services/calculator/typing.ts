@@ -2,26 +2,30 @@
 import { type Draft, draftOf, type Range, replaceRange } from './draft';
 import * as editing from './editing';
 import { refreshPreview } from './preview';
-import { freshSource, IDLE, type Source, useCalculator } from './state';
+import { freshSource, IDLE, isBusy, type Source, useCalculator } from './state';
 import { cancel, submit } from './submit';
 
 const { getState, setState } = useCalculator;
 
 function edit(source: Pick<Source, 'draft'> | Source): void {
   const { run } = getState();
-  const busy = run.state === 'running' || run.state === 'confirming';
   setState({
     ...(source.draft.text === '' ? freshSource() : source),
     entered: false,
-    run: busy ? run : IDLE,
+    run: isBusy(run) ? run : IDLE,
   });
   refreshPreview();
+}
+
+/** Writing over the whole text starts another expression, free of what the old one brought. */
+function overwrite({ start, end }: Range, draft: Draft): void {
+  edit(end - start === getState().draft.text.length ? freshSource(draft) : { draft });
 }
 
 /** Types into the field or, straight after "=", into a new expression. */
 function type(text: string, into: (draft: Draft) => Draft): void {
   const { draft, entered } = getState();
-  if (!entered) return edit({ draft: into(draft) });
+  if (!entered) return overwrite(draft.selection, into(draft));
   edit(freshSource(into(draftOf(editing.continuesFromAnswer(text) ? 'ans' : ''))));
 }
 
@@ -51,8 +55,7 @@ export function clear(): void {
 
 /** Escape stops a calculation if there is one, and clears the field otherwise. */
 export function escape(): void {
-  const { state } = getState().run;
-  return state === 'running' || state === 'confirming' ? cancel() : clear();
+  return isBusy(getState().run) ? cancel() : clear();
 }
 
 /** Placing the cursor after "=" goes back to editing that expression. */
@@ -60,6 +63,11 @@ function place(draft: Draft): void {
   const { entered, run } = getState();
   if (entered && run.state === 'idle') edit({ draft });
   else setState({ draft, entered: false });
+}
+
+/** For a tap that may leave the cursor where it was. */
+export function resumeEditing(): void {
+  place(getState().draft);
 }
 
 export function select(selection: Range): void {
@@ -76,9 +84,11 @@ export function moveCursor(direction: 'left' | 'right'): void {
 
 /** The field's text was changed by a keyboard or by the system's own cut and paste. */
 export function textChanged(text: string, cursor: number): void {
-  const { draft, entered } = getState();
+  const { draft, entered, answer } = getState();
   const { range, inserted } = editing.changeTo(draft, text, cursor);
   if (inserted === '=' || inserted === '\n') return submit();
   if (entered && inserted && range.start === range.end) return insertText(inserted);
-  edit({ draft: replaceRange(draft, range, inserted) });
+  // The one operator that takes several keystrokes.
+  if (answer && inserted && /^\s*mod$/i.test(text)) return edit({ draft: draftOf('ans mod') });
+  overwrite(range, replaceRange(draft, range, inserted));
 }

@@ -1,6 +1,6 @@
 export const calculator = {
   expression: 'Expression',
-  placeholder: 'Type a calculation',
+  placeholder: 'Type or paste',
   angle: {
     deg: 'Deg: angles in degrees. Switch to radians',
     rad: 'Rad: angles in radians. Switch to degrees',

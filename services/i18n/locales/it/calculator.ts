@@ -3,7 +3,7 @@ import type { calculator as english } from '../en/calculator';
 
 export const calculator: Translation<typeof english> = {
   expression: 'Espressione',
-  placeholder: 'Scrivi un calcolo',
+  placeholder: 'Scrivi o incolla',
   angle: {
     deg: 'Deg: angoli in gradi. Passa ai radianti',
     rad: 'Rad: angoli in radianti. Passa ai gradi',
