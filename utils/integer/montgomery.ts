@@ -7,9 +7,13 @@ import { bitLength } from './text';
 
 const INTEGER_BITS = 29;
 /** As many as the kernel unrolls. A longer modulus is faster in doubles. */
-const INTEGER_DIGITS = 12;
+const INTEGER_DIGITS = 9;
+/** The table for a modulus of up to this many bits fits a processor's fastest cache. */
+const TABLE_BITS = 1600;
 /** N stays below B^n / 16. */
 const HEADROOM = 4;
+/** With a table, N stays below B^(n − 1) / 256. */
+const TABLE_HEADROOM = 32;
 /** A modulus above 10^this is served better by the transform. */
 const MAX_LOG = 6000;
 
@@ -41,20 +45,24 @@ export class Montgomery {
   readonly modulus: bigint;
   /** Meter units for one multiplication. */
   readonly cost: number;
+  private readonly hasTable: boolean;
   private readonly width: number;
   private readonly count: number;
   private readonly constants: Residue[];
 
   constructor(modulus: Integer) {
     this.modulus = toBigInt(modulus);
-    const bits = bitLength(modulus) + HEADROOM;
-    const inDoubles = bits > INTEGER_BITS * INTEGER_DIGITS;
+    const length = bitLength(modulus);
+    const inDoubles = length + HEADROOM > INTEGER_BITS * INTEGER_DIGITS;
+    this.hasTable = inDoubles && length <= TABLE_BITS;
+    const bits = length + (this.hasTable ? TABLE_HEADROOM : HEADROOM);
     this.width = inDoubles ? doubleDigitBits(bits) : INTEGER_BITS;
     this.count = inDoubles
       ? 2 * Math.ceil(bits / this.width / 2)
       : Math.max(2, Math.ceil(bits / this.width));
     this.cost = 30 + (this.count * this.count) / 4;
-    const inverse = negatedInverse(this.modulus, this.width * (inDoubles ? this.count : 1));
+    const inverseDigits = inDoubles && !this.hasTable ? this.count : 1;
+    const inverse = negatedInverse(this.modulus, this.width * inverseDigits);
     this.constants = [this.modulus, inverse].map((x) => this.digitsOf(x));
   }
 
@@ -95,7 +103,8 @@ export class Montgomery {
     const [modulus, inverse] = this.constants.map((digits) => this.place(space, digits));
     const spare = this.place(space);
     const work = space.zeros(3 * this.count + 24);
-    space.kernels.montgomerySetup(this.count, this.width, modulus, inverse, spare, work);
+    const table = this.hasTable ? space.zeros((this.count + 1) * this.count) : 0;
+    space.kernels.montgomerySetup(this.count, this.width, modulus, inverse, spare, work, table);
   }
 
   /** Allocates a residue, zero unless one is given. */

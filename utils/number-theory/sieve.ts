@@ -10,7 +10,7 @@ export function sieveLimit(bits: number): number {
 
 /**
  * Entry i is the least of `primes` by which start + step·i leaves one of `residues`, or 0.
- * None of the primes divides `step`, which is small.
+ * `step` divides 24 and none of the primes divides it, so each is its own inverse modulo `step`.
  */
 export function sieveWindow(
   start: Z.Integer,
@@ -21,13 +21,13 @@ export function sieveWindow(
 ): Uint32Array {
   const remainders = Z.remainders(start, primes);
   const factors = new Uint32Array(size);
-  spend(residues.length * (2 * step * primes.length + 5 * size));
+  spend(residues.length * (10 * primes.length + 5 * size));
   for (let at = primes.length - 1; at >= 0; at--) {
     const prime = primes[at];
     for (const residue of residues) {
-      let gap = (prime + residue - remainders[at]) % prime;
-      while (gap % step !== 0) gap += prime;
-      for (let i = gap / step; i < size; i += prime) factors[i] = prime;
+      const gap = (prime + residue - remainders[at]) % prime;
+      const laps = ((step - (gap % step)) * prime) % step;
+      for (let i = (gap + laps * prime) / step; i < size; i += prime) factors[i] = prime;
     }
   }
   return factors;
