@@ -36,6 +36,16 @@ test('p = 23, g = 5, a = 6 and b = 15 give A = 8, B = 19 and K = 2', async ({ pa
   await expectAccessible(page);
 });
 
+test('a secret that gives the key away is worked through, with a warning', async ({ page }) => {
+  await openApp(page, '/tools/diffie-hellman');
+  await exchange(page, { p: '7', g: '3', a: '3', b: '5' });
+  await expect(page.getByTestId('dh-value-bobKey')).toHaveText('6');
+  await expect(page.getByTestId('dh-weak-A')).toContainText('anyone could tell the key');
+  await expect(page.getByTestId('dh-weak-B')).toHaveCount(0);
+  await page.getByTestId('dh-field-a').fill('2');
+  await expect(page.getByTestId('dh-value-bobKey')).toHaveCount(0);
+});
+
 test('a generated p is a safe prime, and no secret reaches storage or a log', async ({ page }) => {
   let seen = '';
   page.on('console', (message) => (seen += message.text()));
@@ -71,7 +81,6 @@ test('bad numbers get their reason and stay as typed, here in Italian', async ({
     ['p', '9^9^7', '8.192 bit'],
     ['g', '22', 'minore di p − 1'],
     ['a', '1', 'maggiore di 1'],
-    ['b', '11', 'ricaverebbe la chiave'],
     ['b', '2,5', 'numero intero'],
   ]) {
     await exchange(page, { ...TEXTBOOK, [name]: text });

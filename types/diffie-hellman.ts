@@ -7,7 +7,7 @@ export type DiffieHellmanErrorCode =
   | 'modulusComposite'
   | 'generatorOutOfRange'
   | 'secretOutOfRange'
-  /** The public value would be 1, g or p − 1, which gives the key away. */
+  /** A warning: the public value is 1, g or p − 1, which gives the key away. */
   | 'weakPublicValue';
 
 export type ExchangeField = 'p' | 'g' | 'a' | 'b';
@@ -25,6 +25,8 @@ export interface DiffieHellmanJobs {
       /** Whether trial division proved p prime, or Miller-Rabin tested it. */
       origin: 'proved' | 'tested';
       drawn: Record<'a' | 'b', boolean>;
+      /** Only a typed secret can earn `weakPublicValue`. */
+      weak: Record<'A' | 'B', boolean>;
     };
   };
   safePrimeGroup: {

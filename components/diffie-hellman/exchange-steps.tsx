@@ -11,7 +11,7 @@ type Name = keyof Exchange<unknown>;
 
 /** p and g, a, b, A, B, each side's K, and why the two agree. */
 export function exchangeSteps(
-  { numbers, origin, drawn }: JobOutput<'diffieHellman'>,
+  { numbers, origin, drawn, weak }: JobOutput<'diffieHellman'>,
   t: TFunction,
 ): Step[] {
   const { aliceKey, bobKey } = numbers;
@@ -42,6 +42,23 @@ export function exchangeSteps(
     return drawn[name] ? { ...made, why: `${made.why} ${t('diffieHellman.step.drawn')}` } : made;
   }
 
+  function sent(name: 'A' | 'B'): Step {
+    const made = step(name, 'public', equation(`${name} = g^${name.toLowerCase()} mod p`));
+    const body = (
+      <Column $gap="sm">
+        {made.body}
+        {weak[name] && (
+          <Notice
+            icon="alert-outline"
+            message={t('errors.weakPublicValue')}
+            testID={`dh-weak-${name}`}
+          />
+        )}
+      </Column>
+    );
+    return { ...made, body };
+  }
+
   return [
     {
       title: t('diffieHellman.step.group.title'),
@@ -57,8 +74,8 @@ export function exchangeSteps(
     },
     secret('a'),
     secret('b'),
-    step('A', 'public', equation('A = g^a mod p')),
-    step('B', 'public', equation('B = g^b mod p')),
+    sent('A'),
+    sent('B'),
     step('aliceKey', 'secret', equation('K = B^a mod p')),
     step('bobKey', 'secret', equation('K = A^b mod p', bobKey)),
     {

@@ -1,9 +1,11 @@
-import { checkPrimeSync, getDiffieHellman, randomFillSync as random } from 'node:crypto';
+import { checkPrimeSync, getDiffieHellman } from 'node:crypto';
 
 import * as Z from '@/utils/integer';
+import { seededRandom } from '@/utils/number-theory/random.test-support';
 
-import { exchangeKeys, generateGroup } from '.';
+import { exchangeKeys, generateGroup, givesKeyAway } from '.';
 
+const random = seededRandom();
 const big = (bytes) => BigInt(`0x${bytes.toString('hex')}`);
 
 function failureOf(given) {
@@ -43,15 +45,24 @@ test.each([
   ['a', 0n, 'secretOutOfRange'],
   ['a', 1n, 'secretOutOfRange'],
   ['b', 22n, 'secretOutOfRange'],
-  ['b', 11n, 'weakPublicValue'],
 ])('%s = %s is refused: %s', (field, value, code) => {
   expect(failureOf({ [field]: value })).toEqual({ code, field });
 });
 
-test('a secret that makes the public value 1 or g is refused', () => {
-  for (const a of [11n, 12n]) {
-    expect(failureOf({ g: 2n, a })).toEqual({ code: 'weakPublicValue', field: 'a' });
-  }
+test.each([
+  [5n, 11n, 22n],
+  [2n, 11n, 1n],
+  [2n, 12n, 2n],
+])('%s^%s mod 23 is %s, which is worked through but gives the key away', (g, a, sent) => {
+  const exchange = exchangeKeys({ p: 23n, g, a, b: 15n }, random);
+  expect(exchange).toMatchObject({ A: sent, aliceKey: sent ** 15n % 23n });
+  expect([exchange.A, exchange.B].map((x) => givesKeyAway(x, exchange))).toEqual([true, false]);
+});
+
+test('a bad g is refused after one round on p, not twenty', () => {
+  const draws = jest.fn(random);
+  expect(() => exchangeKeys({ p: 2n ** 521n - 1n, g: 1n }, draws)).toThrow('generatorOutOfRange');
+  expect(draws).toHaveBeenCalledTimes(1);
 });
 
 test('p has at most 8,192 bits', () => {

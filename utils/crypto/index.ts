@@ -1,4 +1,4 @@
-export { exchangeKeys, generateGroup } from './diffie-hellman';
+export { exchangeKeys, generateGroup, givesKeyAway } from './diffie-hellman';
 export { euclidTable, type EuclidRow } from './euclid';
 export { powerTrace } from './power-trace';
 export type { PrimeSearch } from './random-prime';

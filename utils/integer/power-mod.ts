@@ -13,30 +13,40 @@ const MONTGOMERY_FROM_BITS = 24;
 /** Returns a·b. It may overwrite `spent` with the result, when that is given. */
 type Times<T> = (a: T, b: T, spent?: T) => T;
 
+/** Meter units for a product modulo n with no Montgomery form. Large values meter themselves. */
+export const mulModCost = (n: Integer): number =>
+  typeof n === 'bigint' ? 200 + log10(n) ** 2 / 100 : 0;
+
+type Report = (fraction: number) => void;
+
 /** base^exponent by sliding windows, for an exponent above 0 written in binary. */
-function slidingWindows<T>(base: T, bits: string, cost: number, times: Times<T>): T {
+function slidingWindows<T>(
+  base: T,
+  bits: string,
+  cost: number,
+  report: Report,
+  times: Times<T>,
+): T {
   const width = Math.max(1, Math.min(7, Math.floor(Math.log2(bits.length) * 0.72 - 1.2)));
   const oddPowers = [base];
   const square = width > 1 ? times(base, base) : base;
   for (let i = 1; i < 1 << (width - 1); i++) oddPowers.push(times(oddPowers[i - 1], square));
-  return withProgress((report) => {
-    let result = base;
-    for (let at = 1; at < bits.length;) {
-      spend(cost * width);
-      report(at / bits.length);
-      const end = bits[at] === '0' ? at + 1 : bits.lastIndexOf('1', at + width - 1) + 1;
-      let window = 0;
-      for (; at < end; at++) {
-        result = times(result, result, at > 1 ? result : undefined);
-        window = 2 * window + (bits.charCodeAt(at) & 1);
-      }
-      if (window > 0) result = times(result, oddPowers[window >> 1], result);
+  let result = base;
+  for (let at = 1; at < bits.length;) {
+    spend(cost * width);
+    report(at / bits.length);
+    const end = bits[at] === '0' ? at + 1 : bits.lastIndexOf('1', at + width - 1) + 1;
+    let window = 0;
+    for (; at < end; at++) {
+      result = times(result, result, at > 1 ? result : undefined);
+      window = 2 * window + (bits.charCodeAt(at) & 1);
     }
-    return result;
-  });
+    if (window > 0) result = times(result, oddPowers[window >> 1], result);
+  }
+  return result;
 }
 
-function powerMontgomery(base: Integer, bits: string, modulus: Integer): Integer {
+function powerMontgomery(base: Integer, bits: string, modulus: Integer, report: Report): Integer {
   const ring = new Montgomery(modulus);
   const start = ring.enter(toBigInt(base));
   const result = withWorkspace((space) => {
@@ -46,7 +56,7 @@ function powerMontgomery(base: Integer, bits: string, modulus: Integer): Integer
       montgomeryMultiply(out, a, b);
       return out;
     };
-    const power = slidingWindows(ring.place(space, start), bits, ring.cost, times);
+    const power = slidingWindows(ring.place(space, start), bits, ring.cost, report, times);
     return ring.take(space, times(power, ring.place(space, ring.digitsOf(1n))));
   });
   return fromBigInt(ring.numberIn(result));
@@ -56,14 +66,14 @@ function powerMontgomery(base: Integer, bits: string, modulus: Integer): Integer
 export function powMod(base: Integer, exponent: Integer, modulus: Integer): Integer {
   if (sign(exponent) < 0) return powMod(invMod(base, modulus), neg(exponent), modulus);
   if (exponent === 0n) return mod(1n, modulus);
-  const size = abs(modulus);
-  const reduced = mod(base, size);
-  const bits = toString(exponent, 2);
-  if (bits.length >= MONTGOMERY_FROM_BITS && suitsMontgomery(size)) {
-    return mod(powerMontgomery(reduced, bits, size), modulus);
-  }
-  // Products of large values meter themselves.
-  const cost = typeof size === 'bigint' ? 200 + log10(size) ** 2 / 100 : 0;
-  const power = slidingWindows(reduced, bits, cost, (a, b) => mod(mul(a, b), size));
-  return mod(power, modulus);
+  return withProgress((report) => {
+    const size = abs(modulus);
+    const reduced = mod(base, size);
+    const bits = toString(exponent, 2);
+    const power =
+      bits.length >= MONTGOMERY_FROM_BITS && suitsMontgomery(size)
+        ? powerMontgomery(reduced, bits, size, report)
+        : slidingWindows(reduced, bits, mulModCost(size), report, (a, b) => mod(mul(a, b), size));
+    return mod(power, modulus);
+  });
 }

@@ -2,8 +2,9 @@ import { spend } from '@/utils/meter';
 
 import { add, mod, mul, sub } from './arithmetic';
 import { gcd } from './gcd';
-import { fromBigInt, log10, type Integer } from './integer';
+import { fromBigInt, type Integer } from './integer';
 import { Montgomery, suitsMontgomery } from './montgomery';
+import { mulModCost } from './power-mod';
 import { withWorkspace } from './runtime';
 
 const UNITS_A_CALL = 1_000_000;
@@ -61,7 +62,7 @@ function montgomeryWalk(n: Integer, c: number): RhoWalk {
 }
 
 function plainWalk(n: Integer, c: bigint): RhoWalk {
-  const cost = 400 + log10(n) ** 2 / 50;
+  const cost = 2 * mulModCost(n);
   return walk<Integer>(n, 2n, (y, steps, x) => {
     let product: Integer = 1n;
     for (let i = 0; i < steps; i++) {

@@ -6,6 +6,7 @@
  */
 import type { Primality } from '@/types/number-theory';
 import * as Z from '@/utils/integer';
+import { mulModCost } from '@/utils/integer/power-mod';
 import { spend, stage, withProgress } from '@/utils/meter';
 
 import { randomBetween, type Random } from './random';
@@ -20,10 +21,9 @@ export const PROVED_BELOW = QUICK_TRIAL_LIMIT ** 2;
 /** For odd n ≥ 5: a base that proves n composite, or nothing when n passes every round. */
 export function findWitness(n: Z.Integer, random: Random, rounds: number): Z.Integer | undefined {
   const minusOne = Z.sub(n, 1n);
-  const twos = Z.trailingZeroBits(minusOne);
-  const odd = Z.shiftBinary(minusOne, -twos);
-  // Products of large values meter themselves.
-  const cost = typeof n === 'bigint' ? 200 + Z.log10(n) ** 2 / 100 : 0;
+  const twos = withProgress(() => Z.trailingZeroBits(minusOne));
+  const odd = withProgress(() => Z.shiftBinary(minusOne, -twos));
+  const cost = mulModCost(n);
   /** The power's share of a round: n = 2^s + 1 takes squarings alone. */
   const share = Z.log10(odd) / Z.log10(n);
 
@@ -43,7 +43,7 @@ export function findWitness(n: Z.Integer, random: Random, rounds: number): Z.Int
   }
 
   for (let round = 0; round < rounds; round++) {
-    const base = randomBetween(2n, Z.sub(n, 2n), random);
+    const base = withProgress(() => randomBetween(2n, Z.sub(n, 2n), random));
     if (!stage(round / rounds, (round + 1) / rounds, () => passes(base))) return base;
   }
   return undefined;
@@ -64,7 +64,7 @@ export function testPrimality(
     : { kind: 'hasWitness', witness };
 }
 
-export function isProbablePrime(n: Z.Integer, random: Random): boolean {
-  const { kind } = testPrimality(n, random);
+export function isProbablePrime(n: Z.Integer, random: Random, rounds?: number): boolean {
+  const { kind } = testPrimality(n, random, rounds);
   return kind === 'prime' || kind === 'probablePrime';
 }
