@@ -37,13 +37,14 @@ test('the 8 × 8 Hilbert matrix times its inverse is the identity', async ({ pag
   await expect(cell(page, 'result-12')).toHaveAccessibleName('Row 1, column 2: minus 2016');
   await press(page, 'use-B');
   await expect(cell(page, 'B66')).toHaveValue('4249941696');
-  await press(page, 'compute');
+  await press(page, 'compute', 'compute');
   await expect(entries(page)).toHaveText(
     Array.from({ length: 64 }, (_, at) => (at % 9 ? '0' : '1')),
   );
   await expectAccessible(page);
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByTestId('history-entry')).toHaveCount(2);
+  await expect(page.getByTestId('history-result')).toContainText(['[[1, 0, 0', '[[64, ']);
 });
 
 test('by keyboard alone, in Italian; a result goes when its inputs change', async ({ page }) => {

@@ -49,6 +49,7 @@ test('Cancel leaves the factors so far and the composite remainder, and saves no
   await run(page, 'factorize', '12*1000003*(2^107-1)*(2^127-1)');
   await expect(page.getByTestId('factors')).toHaveText('2²·3·1,000,003');
   await expect(page.getByTestId('remainder-label')).toHaveText('Composite remainder');
+  await expect(page.getByRole('progressbar')).toHaveAccessibleName(/^Trying \d+-digit factors/);
   await page.getByTestId('cancel').click();
   await expect(page.getByTestId('cancelled')).toBeVisible();
   await expect(page.getByTestId('factors')).toHaveText('2²·3·1,000,003');

@@ -19,7 +19,7 @@ export interface MatrixJobs {
       places: number;
     };
     partial: never;
-    /** `expression` and `text` are the calculation and its result, as history keeps them. */
-    output: { expression: string; text: string } & ({ cells: Cells } | { value: ShownValue });
+    /** `expression` is the calculation as History keeps it, and `text` is a value's raw text. */
+    output: { expression: string } & ({ cells: Cells } | { value: ShownValue; text: string });
   };
 }

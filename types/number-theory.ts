@@ -16,11 +16,16 @@ export interface Factors {
   longPrimes: ShownValue[];
 }
 
-/** The factors times the remainder make |n|. */
-export interface FactorsSoFar extends Factors {
-  remainder: ShownValue;
+export interface RemainderState {
   /** False while the remainder has not been tested. */
   composite: boolean;
+  /** About how long a prime rho has gone far enough to find. */
+  soughtDigits?: number;
+}
+
+/** The factors times the remainder make |n|. */
+export interface FactorsSoFar extends Factors, RemainderState {
+  remainder: ShownValue;
 }
 
 export type Primality<Value> =

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge, JobState, typed, useCompute } from '@/components/engine';
+import { ConfirmLarge, typed, useCompute } from '@/components/engine';
+import { JobResult } from '@/components/engine/JobResult';
 import { NumberField } from '@/components/number';
-import { Button, EmptyState, ExampleChips, Notice, Reveal, Screen } from '@/components/ui';
+import { Button, EmptyState, ExampleChips, Notice, Screen } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { useTranslation } from '@/services/i18n';
 import { useSettings } from '@/services/settings';
@@ -20,7 +21,6 @@ export function CollatzScreen(): ReactElement {
   const [text, setText] = useState('');
   const scroll = useRef<ScrollView>(null);
   const { output, failure, ms = 0 } = job;
-  const started = job.state !== 'idle' && job.state !== 'needsConfirmation' && !failure?.field;
 
   async function run(start: string, maxDigits?: number): Promise<void> {
     setText(start);
@@ -51,27 +51,28 @@ export function CollatzScreen(): ReactElement {
         testID="collatz-run"
         onPress={() => void run(text, maximum)}
       />
-      {started ? (
-        <Reveal key={`${job.presses} ${job.state}`} scrollRef={scroll}>
-          <JobState job={job} />
-          {output && !output.reachedOne && (
-            <Notice
-              message={t('collatz.stopped', { count: output.steps })}
-              testID="collatz-stopped"
-            />
-          )}
-          {output && <Player {...output} />}
-          {output && <RunSheet run={output} ms={ms} />}
-        </Reveal>
-      ) : (
-        <EmptyState
-          icon="chart-line-variant"
-          title={t('collatz.intro.title')}
-          message={t('collatz.intro.message')}
-        >
-          <ExampleChips expressions={EXAMPLES} onChoose={run} />
-        </EmptyState>
-      )}
+      <JobResult
+        job={job}
+        scrollRef={scroll}
+        empty={
+          <EmptyState
+            icon="chart-line-variant"
+            title={t('collatz.intro.title')}
+            message={t('collatz.intro.message')}
+          >
+            <ExampleChips expressions={EXAMPLES} onChoose={run} />
+          </EmptyState>
+        }
+      >
+        {output && !output.reachedOne && (
+          <Notice
+            message={t('collatz.stopped', { count: output.steps })}
+            testID="collatz-stopped"
+          />
+        )}
+        {output && <Player {...output} />}
+        {output && <RunSheet run={output} ms={ms} />}
+      </JobResult>
       <ConfirmLarge
         digits={job.estimatedDigits}
         onConfirm={() => void run(text)}

@@ -1,10 +1,11 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView, TextInput } from 'react-native';
 
-import { JobState, TimeTaken, typed, useCompute, useJob } from '@/components/engine';
+import { TimeTaken, typed, useCompute, useJob } from '@/components/engine';
+import { JobResult } from '@/components/engine/JobResult';
 import { NumberField } from '@/components/number';
 import { Steps } from '@/components/steps';
-import { Button, Chip, Column, Reveal, Row, Rule, Screen, Sheet, Text } from '@/components/ui';
+import { Button, Chip, Column, Row, Rule, Screen, Sheet, Text } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { useTranslation } from '@/services/i18n';
 import type { ExchangeField } from '@/types/diffie-hellman';
@@ -102,13 +103,10 @@ export function DiffieHellmanScreen(): ReactElement {
         testID="dh-run"
         onPress={() => exchange(texts)}
       />
-      {job.state !== 'idle' && !failure?.field && (
-        <Reveal key={`${job.presses} ${job.state}`} scrollRef={scroll}>
-          <JobState job={job} />
-          {steps && <Steps steps={steps} testID="dh-step" />}
-          {steps && <TimeTaken ms={ms} />}
-        </Reveal>
-      )}
+      <JobResult job={job} scrollRef={scroll}>
+        {steps && <Steps steps={steps} testID="dh-step" />}
+        {steps && <TimeTaken ms={ms} />}
+      </JobResult>
     </Screen>
   );
 }

@@ -62,7 +62,7 @@ export const MatrixEditor = memo(function MatrixEditor({
         />
       }
       above={
-        <Row $gap="md">
+        <Row $gap="md" style={{ alignItems: 'flex-end' }}>
           {(['rows', 'columns'] as const).map((side) => (
             <Column key={side} $grow>
               <Select

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 
 import { renderThemed } from '@/scripts/jest/render';
 import { i18n } from '@/services/i18n';
@@ -35,6 +36,18 @@ test('typing renders one cell of the 128, even as its column widens and a result
   const rendered = cells().filter(({ props }, at) => props.onChangeText !== before[at]);
   expect(rendered.map(({ props }) => props.testID)).toEqual(['matrix-A34']);
   expect(screen.queryByTestId('matrix-result')).toBeNull();
+});
+
+test('columns widen with the system’s text size', () => {
+  const widthAt = (fontScale) => {
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+    let box = screen.getByTestId('matrix-A11');
+    while (typeof StyleSheet.flatten(box.props.style)?.width !== 'number') box = box.parent;
+    return StyleSheet.flatten(box.props.style).width;
+  };
+  renderThemed(<MatrixScreen />);
+  fireEvent.changeText(screen.getByTestId('matrix-A11'), '123456789');
+  expect(widthAt(2) / widthAt(1)).toBeCloseTo(2, 1);
 });
 
 test('a cell keeps its value when the language changes', async () => {

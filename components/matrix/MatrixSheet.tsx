@@ -1,7 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MONO_ADVANCE, size, space, useTheme, type TextVariant } from '@/components/theme';
+import {
+  MONO_ADVANCE,
+  size,
+  space,
+  typeScale,
+  useTheme,
+  type TextVariant,
+} from '@/components/theme';
 import { Column, Rule, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
@@ -34,13 +41,13 @@ export function MatrixSheet({
   ...sheet
 }: MatrixSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, type } = useTheme();
+  const { colors, fontScale } = useTheme();
   const [room, setRoom] = useState(Infinity);
   const variant = characters.length <= FEW_COLUMNS ? 'number' : 'numberSmall';
-  const advance = type[variant].fontSize * MONO_ADVANCE;
+  const advance = typeScale[variant].size * fontScale * MONO_ADVANCE;
   const widths = characters.map((count) => {
-    const padding = count > SHORT_ENTRY ? space.lg : space.sm;
-    return Math.max(size.control, Math.ceil(count * advance) + padding);
+    const padding = count > SHORT_ENTRY ? 2 : 1;
+    return Math.max(size.control, Math.ceil((count + padding) * advance));
   });
   const overflows = widths.reduce((sum, width) => sum + width) > room;
   const spare = useWindowDimensions().width - widths.length * size.control - 2 * size.line;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { typed, useCompute } from '@/components/engine';
 import { useSpokenValue } from '@/components/number';
@@ -6,7 +6,7 @@ import { announce } from '@/services/device/announce';
 import { saveText } from '@/services/history';
 import { i18n } from '@/services/i18n';
 import { useLocale, useSettings } from '@/services/settings';
-import { operandNames } from '@/utils/matrix';
+import { bracketed, operandNames } from '@/utils/matrix';
 
 import { focusCell } from './focus';
 import { followLocale, useMatrices, visibleCells } from './store';
@@ -21,6 +21,7 @@ export function useMatrixJob(): {
   const describe = useSpokenValue();
   const locale = useLocale();
   const isIdle = job.state === 'idle';
+  const lastSaved = useRef<string>(undefined);
 
   useEffect(() => followLocale(locale), [locale]);
   useEffect(() => (isIdle ? undefined : useMatrices.subscribe(reset)), [isIdle, reset]);
@@ -49,7 +50,10 @@ export function useMatrixJob(): {
             columns: output.cells[0].length,
           }),
     );
-    const { expression, text: result } = output;
+    const { expression } = output;
+    if (expression === lastSaved.current) return;
+    lastSaved.current = expression;
+    const result = 'value' in output ? output.text : bracketed(output.cells);
     await saveText({ kind: 'matrix', durationMs: ms, expression, result });
   }, [describe, start]);
 

@@ -1,9 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge, JobState } from '@/components/engine';
+import { ConfirmLarge } from '@/components/engine';
+import { JobResult } from '@/components/engine/JobResult';
 import { NumberField } from '@/components/number';
-import { Button, Chip, EmptyState, Reveal, Row, Screen, Segmented } from '@/components/ui';
+import { Button, EmptyState, ExampleChips, Screen, Segmented } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { NumberTheoryAction } from '@/types/number-theory';
 import { MAX_ROUNDS } from '@/utils/number-theory';
@@ -24,7 +25,7 @@ export function NumberTheoryScreen(): ReactElement {
   const { action } = inputs;
   const { output, partial, failure, ms } = job;
   const scroll = useRef<ScrollView>(null);
-  const started = job.state !== 'idle' && job.state !== 'needsConfirmation' && !failure?.field;
+  const digits = partial?.soughtDigits;
 
   return (
     <Screen title={t('tools.numberTheory.name')} back="/tools" scrollRef={scroll}>
@@ -67,31 +68,23 @@ export function NumberTheoryScreen(): ReactElement {
         testID="number-theory-run"
         onPress={() => run()}
       />
-      {started ? (
-        <Reveal key={`${job.presses} ${job.state}`} scrollRef={scroll}>
-          <JobState job={job} />
-          {output && <ResultView result={output} ms={ms ?? 0} />}
-          {!output && partial && <PartialView found={partial} ms={ms} />}
-        </Reveal>
-      ) : (
-        <EmptyState
-          icon="family-tree"
-          title={t(`numberTheory.${action}Action.title`)}
-          message={t(`numberTheory.${action}Action.message`)}
-        >
-          <Row $wrap $gap="sm">
-            {EXAMPLES[action].map((n) => (
-              <Chip
-                key={n}
-                mono
-                label={n}
-                spokenLabel={t('numberTheory.example', { n })}
-                onPress={() => run({ n })}
-              />
-            ))}
-          </Row>
-        </EmptyState>
-      )}
+      <JobResult
+        job={job}
+        scrollRef={scroll}
+        label={digits ? t('numberTheory.seeking', { digits }) : undefined}
+        empty={
+          <EmptyState
+            icon="family-tree"
+            title={t(`numberTheory.${action}Action.title`)}
+            message={t(`numberTheory.${action}Action.message`)}
+          >
+            <ExampleChips expressions={EXAMPLES[action]} onChoose={(n) => run({ n })} />
+          </EmptyState>
+        }
+      >
+        {output && <ResultView result={output} ms={ms ?? 0} />}
+        {!output && partial && <PartialView found={partial} ms={ms} />}
+      </JobResult>
       <ConfirmLarge
         digits={job.estimatedDigits}
         onConfirm={() => run(undefined, true)}

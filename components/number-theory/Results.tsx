@@ -11,12 +11,15 @@ import { productExpression } from '@/utils/format';
 import { FactorProduct } from './FactorProduct';
 import { verdictWords } from './words';
 
+/** The longest word of a verdict still fits a small phone's line. */
+const VERDICT_SCALE = 1.6;
+
 /** The foot of a sheet of factors. `ms` is left out while the job runs. */
 function Foot({ found, ms }: { found: Factors; ms?: number }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row $wrap $justify="space-between">
-      <Column>{ms !== undefined && <TimeTaken ms={ms} />}</Column>
+      {ms === undefined ? <Column /> : <TimeTaken ms={ms} />}
       {found.factors.length > 0 && (
         <Button
           icon="content-copy"
@@ -58,7 +61,7 @@ function Verdict({ verdict }: { verdict: Primality<ShownValue> }): ReactElement 
   const { answer, reason, bound } = verdictWords(verdict, t);
   return (
     <>
-      <Text variant="numberLarge" testID="verdict">
+      <Text variant="title" maxFontSizeMultiplier={VERDICT_SCALE} testID="verdict">
         {answer}
       </Text>
       <Text testID="verdict-reason">{reason}</Text>

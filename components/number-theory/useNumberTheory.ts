@@ -13,7 +13,7 @@ import { DEFAULT_ROUNDS } from '@/utils/number-theory';
 
 import { spokenProduct, verdictWords } from './words';
 
-export interface Inputs {
+interface Inputs {
   action: NumberTheoryAction;
   n: string;
   rounds: string;

@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge, JobState, typed, useCompute } from '@/components/engine';
+import { ConfirmLarge, typed, useCompute } from '@/components/engine';
+import { JobResult } from '@/components/engine/JobResult';
 import { NumberField, useSpokenValue } from '@/components/number';
-import { Button, Chip, EmptyState, Reveal, Row, Screen, Segmented } from '@/components/ui';
+import { Button, Chip, EmptyState, Row, Screen, Segmented } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { saveValue } from '@/services/history';
 import { useTranslation } from '@/services/i18n';
@@ -25,7 +26,6 @@ export function SequencesScreen(): ReactElement {
   const [text, setText] = useState('');
   const scroll = useRef<ScrollView>(null);
   const { output, failure, ms = 0 } = job;
-  const started = job.state !== 'idle' && job.state !== 'needsConfirmation' && !failure?.field;
   const range = { most: MAX_INDEX[name] };
   const fieldFailure = failure?.field ? failure : undefined;
 
@@ -76,30 +76,31 @@ export function SequencesScreen(): ReactElement {
         testID="sequence-run"
         onPress={() => run(text, maximum)}
       />
-      {started ? (
-        <Reveal key={`${job.presses} ${job.state}`} scrollRef={scroll}>
-          <JobState job={job} />
-          {output && <TermSheet term={output} ms={ms} />}
-        </Reveal>
-      ) : (
-        <EmptyState
-          icon="format-list-numbered"
-          title={t(`sequences.${name}.start`)}
-          message={t(`sequences.${name}.about`)}
-        >
-          <Row $wrap $gap="sm">
-            {EXAMPLES.map((n) => (
-              <Chip
-                key={n}
-                mono
-                label={`n = ${n}`}
-                spokenLabel={t('sequences.example', { n })}
-                onPress={() => run(n, maximum)}
-              />
-            ))}
-          </Row>
-        </EmptyState>
-      )}
+      <JobResult
+        job={job}
+        scrollRef={scroll}
+        empty={
+          <EmptyState
+            icon="format-list-numbered"
+            title={t(`sequences.${name}.start`)}
+            message={t(`sequences.${name}.about`)}
+          >
+            <Row $wrap $gap="sm">
+              {EXAMPLES.map((n) => (
+                <Chip
+                  key={n}
+                  mono
+                  label={`n = ${n}`}
+                  spokenLabel={t('sequences.example', { n })}
+                  onPress={() => run(n, maximum)}
+                />
+              ))}
+            </Row>
+          </EmptyState>
+        }
+      >
+        {output && <TermSheet term={output} ms={ms} />}
+      </JobResult>
       <ConfirmLarge digits={job.estimatedDigits} onConfirm={() => run(text)} onCancel={job.reset} />
     </Screen>
   );

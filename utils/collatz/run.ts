@@ -57,6 +57,7 @@ class Walk {
   /** log10 of the peak over the start, and the triplings that led to it. */
   private topRise = 0;
   private topTriplings = 0;
+  private progress = 0;
 
   constructor(
     private readonly start: Integer,
@@ -116,7 +117,10 @@ class Walk {
       this.topRise = rise;
       this.topTriplings = this.triplings;
     }
-    if (step % 1024 === 0) this.report(step / Math.min(this.limit, step + STEPS_PER_DIGIT * log10));
+    if (step % 1024 === 0) {
+      const expected = Math.min(this.limit, step + STEPS_PER_DIGIT * log10);
+      this.report((this.progress = Math.max(this.progress, step / expected)));
+    }
     return true;
   }
 

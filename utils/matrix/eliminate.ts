@@ -80,7 +80,7 @@ export const rref = (a: Matrix): Matrix => reducedColumns(reduce(a), 0);
 export function determinant(a: Matrix): Rational {
   requireSize(a[0].length, a.length);
   const { pivotColumns, pivot, factor } = eliminate(a, false);
-  return pivotColumns.length < a.length ? Q.ZERO : Q.of(pivot, factor);
+  return pivotColumns.length < a.length ? Q.ZERO : withProgress(() => Q.of(pivot, factor));
 }
 
 /** Reduces [A | I] to [I | A⁻¹]. Throws `singularMatrix`. */

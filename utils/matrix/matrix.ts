@@ -1,5 +1,5 @@
 import { CalcError } from '@/utils/errors';
-import { spend } from '@/utils/meter';
+import { spend, withProgress } from '@/utils/meter';
 import * as Q from '@/utils/rational';
 import type { Rational } from '@/utils/rational';
 
@@ -16,7 +16,7 @@ export function requireSize(size: number, expected: number): void {
 function entrywise(a: Matrix, b: Matrix, combine: typeof Q.add): Matrix {
   requireSize(a.length, b.length);
   requireSize(a[0].length, b[0].length);
-  return a.map((row, i) => row.map((entry, j) => combine(entry, b[i][j])));
+  return withProgress(() => a.map((row, i) => row.map((entry, j) => combine(entry, b[i][j]))));
 }
 
 export const add = (a: Matrix, b: Matrix): Matrix => entrywise(a, b, Q.add);
@@ -26,11 +26,14 @@ export const transpose = (a: Matrix): Matrix => a[0].map((_, j) => a.map((row) =
 export function multiply(a: Matrix, b: Matrix): Matrix {
   requireSize(a[0].length, b.length);
   const columns = transpose(b);
-  return a.map((row) =>
-    columns.map((column) => {
-      spend(ENTRY_COST * row.length);
-      return row.reduce((sum, entry, k) => Q.add(sum, Q.mul(entry, column[k])), Q.ZERO);
-    }),
+  return withProgress((report) =>
+    a.map((row, i) =>
+      columns.map((column, j) => {
+        spend(ENTRY_COST * row.length);
+        report((i + j / columns.length) / a.length);
+        return row.reduce((sum, entry, k) => Q.add(sum, Q.mul(entry, column[k])), Q.ZERO);
+      }),
+    ),
   );
 }
 

@@ -1,3 +1,4 @@
+import type { RemainderState } from '@/types/number-theory';
 import { CalcError } from '@/utils/errors';
 import * as Z from '@/utils/integer';
 import { withProgress } from '@/utils/meter';
@@ -14,27 +15,36 @@ const TRIAL_STAGES = [1000, 32_000, TRIAL_DIVISION_LIMIT];
 /** Up to this many digits, a primality test costs less than the next stage. */
 const QUICK_TEST_DIGITS = 40;
 
+/** From this many digits, a tree of long divisions beats one pass over n for each prime. */
+const TREE_DIGITS = 20_000;
+
 export interface PrimePower {
   prime: Z.Integer;
   exponent: number;
 }
 
 /** The factors times the remainder always make |n|. */
-export interface PartialFactorization {
+export interface PartialFactorization extends RemainderState {
   factors: PrimePower[];
   remainder: Z.Integer;
-  /** False while the remainder has not been tested. */
-  composite: boolean;
 }
 
 /** Some prime factor of an n that trial division has left. */
-function largePrimeFactor(n: Z.Integer, random: Random, onComposite?: () => void): Z.Integer {
+function largePrimeFactor(
+  n: Z.Integer,
+  random: Random,
+  onComposite: (soughtDigits?: number) => void,
+): Z.Integer {
   const root = perfectRoot(n);
   if (isProbablePrime(root, random)) return root;
-  onComposite?.();
-  const divisor = rhoDivisor(root);
+  onComposite();
+  const divisor = rhoDivisor(root, onComposite);
   const cofactor = Z.div(root, divisor);
-  return largePrimeFactor(Z.compare(divisor, cofactor) < 0 ? divisor : cofactor, random);
+  return largePrimeFactor(
+    Z.compare(divisor, cofactor) < 0 ? divisor : cofactor,
+    random,
+    onComposite,
+  );
 }
 
 /**
@@ -50,11 +60,13 @@ export function factorize(
   let factors: PrimePower[] = [];
   let remainder = Z.abs(n);
 
+  /** Moves those of `primes` that divide the remainder to the factors. */
   function take(primes: Z.Integer[]): void {
     if (!primes.length) return;
     const { rest, exponents } = divideOut(remainder, primes);
     factors = factors
       .concat(primes.map((prime, i) => ({ prime, exponent: exponents[i] })))
+      .filter(({ exponent }) => exponent > 0)
       .sort((a, b) => Z.compare(a.prime, b.prime));
     remainder = rest;
     if (remainder !== 1n) onPartial?.({ factors, remainder, composite: false });
@@ -65,12 +77,15 @@ export function factorize(
     for (const limit of TRIAL_STAGES) {
       if (remainder === 1n) break;
       const primes = smallPrimes(limit);
-      take(primesDividing(remainder, primes.subarray(tried)));
+      const fresh = primes.subarray(tried);
+      const isLong = tried > 0 && Z.log10(remainder) >= TREE_DIGITS;
+      take(isLong ? Array.from(fresh, Z.fromNumber) : primesDividing(remainder, fresh));
       tried = primes.length;
       const worthTesting = Z.log10(remainder) < QUICK_TEST_DIGITS;
       if (worthTesting && isProbablePrime(remainder, random)) take([remainder]);
     }
-    const reportComposite = (): void => onPartial?.({ factors, remainder, composite: true });
+    const reportComposite = (soughtDigits?: number): void =>
+      onPartial?.({ factors, remainder, composite: true, soughtDigits });
     while (remainder !== 1n) take([largePrimeFactor(remainder, random, reportComposite)]);
     return factors;
   });

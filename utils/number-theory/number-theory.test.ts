@@ -1,4 +1,4 @@
-import { checkPrimeSync, randomFillSync as random } from 'node:crypto';
+import { checkPrimeSync } from 'node:crypto';
 
 import fc from 'fast-check';
 
@@ -14,7 +14,9 @@ import {
   testPrimality,
   totient,
 } from '.';
+import { seededRandom } from './random.test-support';
 
+const random = seededRandom();
 const written = (factors) =>
   factors.map((f) => Z.toString(f.prime) + (f.exponent > 1 ? `^${f.exponent}` : '')).join(' ');
 const multiplied = (factors) => Z.product(factors.map((f) => Z.pow(f.prime, f.exponent)));

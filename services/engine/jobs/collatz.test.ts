@@ -1,17 +1,6 @@
-import { rawText } from '@/utils/expression';
+import { remade, runFresh, typed } from './run.test-support';
 
-import { readRecipe } from './read-value';
-import { runJob } from './run-job';
-import { ValueCache } from './value-cache';
-
-const reader = () => ({ cache: new ValueCache(), random: () => {} });
-const meter = { spend: () => {}, progress: () => {} };
-const run = (text, maxDigits?) =>
-  runJob(
-    'collatz',
-    { start: { text, locale: 'en', angle: 'deg' }, maxDigits },
-    { ...reader(), meter, partial: () => {} },
-  );
+const run = (text, maxDigits?) => runFresh('collatz', { start: typed(text), maxDigits });
 
 test.each([
   ['27', 9232n],
@@ -19,7 +8,7 @@ test.each([
   ['10^3000+1', 3n * 10n ** 3000n + 4n],
 ])('a fresh engine makes the peak of %s again from a short recipe', (text, peak) => {
   const { recipe, summary } = run(text).output.peak;
-  const digits = rawText(readRecipe(reader(), recipe), 10, 0);
+  const digits = remade({ recipe, summary });
   expect(BigInt(digits)).toBe(peak);
   expect(summary.digits[10].count).toBe(digits.length);
   expect(JSON.stringify(recipe).length).toBeLessThan(200);

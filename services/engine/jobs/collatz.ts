@@ -1,29 +1,19 @@
 import type { CollatzJobs } from '@/types/collatz';
-import type { Recipe } from '@/types/value';
 import { collatz, type PeakFormula } from '@/utils/collatz';
-import { requireInteger } from '@/utils/expression';
 import * as Z from '@/utils/integer';
-import * as Q from '@/utils/rational';
+import { withProgress } from '@/utils/meter';
 
 import { inField, type Handlers } from './context';
-import { readTyped } from './read-value';
+import { readLarge, showDerived } from './large-fields';
 
-/** A peak up to this long is its own recipe. */
-const LITERAL_DIGITS = 1000;
-
-function recipeOf(start: Recipe, formula?: PeakFormula): Recipe {
-  if (!formula) return start;
-  const { triplings, halvings, offset } = formula;
-  const expression = `floor(ans*3^${triplings}/2^${halvings})+${Z.toString(offset)}`;
-  return { expression, angle: start.angle, ans: start };
-}
+const written = ({ triplings, halvings, offset }: PeakFormula): string =>
+  `floor(ans*3^${triplings}/2^${halvings})+${Z.toString(offset)}`;
 
 export const collatzHandlers: Handlers<keyof CollatzJobs> = {
-  collatz: ({ start, maxDigits }, context) =>
-    inField('start', () => {
-      const { recipe, value } = readTyped(context, start, maxDigits);
-      const { peak, peakFormula, ...path } = collatz(requireInteger(value));
-      const short = Z.log10(peak) < LITERAL_DIGITS ? undefined : recipeOf(recipe, peakFormula);
-      return { ...path, peak: context.show(Q.fromInteger(peak), 0, short) };
-    }),
+  collatz(input, context) {
+    const start = readLarge(context, 'start', input.start, input.maxDigits);
+    const { peak, peakFormula, ...path } = inField('start', () => collatz(start.n));
+    const expression = peakFormula ? withProgress(() => written(peakFormula)) : 'ans';
+    return { ...path, peak: showDerived(context, peak, expression, start) };
+  },
 };

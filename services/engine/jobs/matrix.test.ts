@@ -6,7 +6,6 @@ const run = (operation, operands, locale = 'en') =>
 test('cells take expressions in the user’s language, and a blank one is 0', () => {
   expect(run('transpose', [[['0,25', ' ', '2^-3', '1.000', '−½']]], 'it').output).toEqual({
     expression: '[[1/4, 0, 1/8, 1000, -1/2]]^T',
-    text: '[[1/4], [0], [1/8], [1000], [-1/2]]',
     cells: [['1/4'], ['0'], ['1/8'], ['1000'], ['-1/2']],
   });
 });

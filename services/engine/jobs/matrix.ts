@@ -3,6 +3,7 @@ import type { Cells, MatrixJobs, MatrixOperation } from '@/types/matrix';
 import { CalcError } from '@/utils/errors';
 import * as Z from '@/utils/integer';
 import * as M from '@/utils/matrix';
+import { withProgress } from '@/utils/meter';
 import * as Q from '@/utils/rational';
 
 import type { Handlers, JobContext } from './context';
@@ -32,7 +33,7 @@ function readEntry(context: JobContext<'matrix'>, typed: TypedExpression): Q.Rat
   if (text === '') return Q.ZERO;
   // A spreadsheet's row. Its tabs would otherwise group digits, and join 100 and 200.
   if (text.includes('\t')) throw new CalcError('severalEntries');
-  const entry = context.rational(typed);
+  const entry = withProgress(() => context.rational(typed));
   if (Math.max(Z.digitCount(entry.num), Z.digitCount(entry.den)) > M.MAX_ENTRY_DIGITS) {
     throw new CalcError('entryTooLong');
   }
@@ -52,13 +53,13 @@ export const matrixHandlers: Handlers<keyof MatrixJobs> = {
     );
     const { apply, notation } = OPERATIONS[operation];
     const result = apply(a, b);
-    const expression = notation.replace(/[AB]/g, (name) =>
-      M.bracketed(rawCells(name === 'A' ? a : b)),
-    );
-    if ('num' in result) {
-      return { expression, text: Q.toString(result), value: context.show(result, places) };
-    }
-    const cells = rawCells(result);
-    return { expression, text: M.bracketed(cells), cells };
+    return withProgress(() => {
+      const expression = notation.replace(/[AB]/g, (name) =>
+        M.bracketed(rawCells(name === 'A' ? a : b)),
+      );
+      return 'num' in result
+        ? { expression, text: Q.toString(result), value: context.show(result, places) }
+        : { expression, cells: rawCells(result) };
+    });
   },
 };

@@ -2,10 +2,8 @@ import type { TypedExpression } from '@/types/calculator-jobs';
 import type { Factor, Factors, NumberTheoryJobs, Primality } from '@/types/number-theory';
 import type { Recipe, ShownValue } from '@/types/value';
 import { CalcError } from '@/utils/errors';
-import { requireInteger } from '@/utils/expression';
 import { LONGEST_PRIME, productExpression } from '@/utils/format';
 import * as Z from '@/utils/integer';
-import { withProgress } from '@/utils/meter';
 import {
   factorize,
   MAX_ROUNDS,
@@ -16,14 +14,11 @@ import {
 } from '@/utils/number-theory';
 import * as Q from '@/utils/rational';
 
-import { inField, type Handlers, type JobContext } from './context';
-import { readTyped } from './read-value';
+import type { Handlers, JobContext } from './context';
+import { readLarge, showDerived, type LargeField } from './large-fields';
 import { readSmall } from './small-fields';
 
 type Context = JobContext<'numberTheory'>;
-
-/** A remainder up to this long is its own recipe. */
-const LITERAL_DIGITS = 1000;
 
 const show = (context: Context, x: Z.Integer, recipe?: Recipe): ShownValue =>
   context.show(Q.fromInteger(x), 0, recipe);
@@ -35,17 +30,11 @@ function written(context: Context, n: Z.Integer, powers: PrimePower[]): Factors 
   return { negative: Z.sign(n) < 0, factors, longPrimes };
 }
 
-function reporter(
-  context: Context,
-  n: Z.Integer,
-  recipe: Recipe,
-): (partial: PartialFactorization) => void {
-  return ({ factors, remainder, composite }) => {
-    const found = written(context, n, factors);
-    const expression = `floor(ans/(${productExpression(found)}))`;
-    const short =
-      Z.log10(remainder) < LITERAL_DIGITS ? undefined : { ...recipe, expression, ans: recipe };
-    context.partial({ ...found, remainder: show(context, remainder, short), composite });
+function reporter(context: Context, given: LargeField): (partial: PartialFactorization) => void {
+  return ({ factors, remainder, ...state }) => {
+    const found = written(context, given.n, factors);
+    const rest = showDerived(context, remainder, `floor(ans/(${productExpression(found)}))`, given);
+    context.partial({ ...found, ...state, remainder: rest });
   };
 }
 
@@ -66,13 +55,10 @@ function verdictOn(context: Context, n: Z.Integer, rounds: number): Primality<Sh
 
 export const numberTheoryHandlers: Handlers<keyof NumberTheoryJobs> = {
   numberTheory({ action, maxDigits, ...typed }, context) {
-    // Reading n is not the job, so it does not fill the progress bar.
-    const { recipe, value } = inField('n', () =>
-      withProgress(() => readTyped(context, typed.n, maxDigits)),
-    );
-    const n = inField('n', () => requireInteger(value));
+    const given = readLarge(context, 'n', typed.n, maxDigits);
+    const { n, recipe } = given;
     const { expression } = recipe;
-    const onPartial = reporter(context, n, recipe);
+    const onPartial = reporter(context, given);
     switch (action) {
       case 'factorize':
         if (n === 0n) throw new CalcError('factorsOfZero', { field: 'n' });

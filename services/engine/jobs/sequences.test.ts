@@ -1,13 +1,7 @@
-import { runJob } from './run-job';
-import { ValueCache } from './value-cache';
+import { runFresh, typed } from './run.test-support';
 
-const ignore = () => {};
 const run = (name, text, maxDigits?) =>
-  runJob(
-    'sequence',
-    { name, index: { text, locale: 'it', angle: 'deg' }, maxDigits },
-    { cache: new ValueCache(), meter: { spend: ignore, progress: ignore } },
-  );
+  runFresh('sequence', { name, index: typed(text, 'it'), maxDigits });
 
 test.each([
   ['fibonacci', '1.000.000', 'fib(1000000)', 208_988, '1953282128'],

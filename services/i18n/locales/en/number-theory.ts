@@ -22,7 +22,7 @@ export const numberTheory = {
   nHint: 'A whole number, or an expression such as 2^64+1',
   rounds: 'Rounds',
   roundsHint: 'From 1 to {{most, grouped}}. Each one divides the error bound by 4.',
-  example: 'Try {{n}}',
+  seeking: 'Trying {{digits}}-digit factors',
   factors: 'Prime factors',
   noFactors: '1 and −1 have no prime factors.',
   copyFactors: 'Copy the factors',

@@ -27,7 +27,7 @@ export const numberTheory: Translation<typeof english> = {
   nHint: 'Un intero, o un’espressione come 2^64+1',
   rounds: 'Iterazioni',
   roundsHint: 'Da 1 a {{most, grouped}}. Ognuna divide per 4 l’errore massimo.',
-  example: 'Prova {{n}}',
+  seeking: 'Ricerca: fattori di {{digits}} cifre',
   factors: 'Fattori primi',
   noFactors: '1 e −1 non hanno fattori primi.',
   copyFactors: 'Copia i fattori',
