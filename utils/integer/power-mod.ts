@@ -13,9 +13,12 @@ const MONTGOMERY_FROM_BITS = 24;
 /** Returns a·b. It may overwrite `spent` with the result, when that is given. */
 type Times<T> = (a: T, b: T, spent?: T) => T;
 
-/** Meter units for a product modulo n with no Montgomery form. Large values meter themselves. */
+/**
+ * Meter units for a product and a division by n. Large values meter themselves. Bigints are charged
+ * for Hermes, which divides them far more slowly than it does anything else.
+ */
 export const mulModCost = (n: Integer): number =>
-  typeof n === 'bigint' ? 200 + log10(n) ** 2 / 100 : 0;
+  typeof n === 'bigint' ? 200 + log10(n) ** 2 / 20 : 0;
 
 type Report = (fraction: number) => void;
 
@@ -28,6 +31,7 @@ function slidingWindows<T>(
   times: Times<T>,
 ): T {
   const width = Math.max(1, Math.min(7, Math.floor(Math.log2(bits.length) * 0.72 - 1.2)));
+  spend(cost * 2 ** (width - 1));
   const oddPowers = [base];
   const square = width > 1 ? times(base, base) : base;
   for (let i = 1; i < 1 << (width - 1); i++) oddPowers.push(times(oddPowers[i - 1], square));

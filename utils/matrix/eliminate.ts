@@ -7,6 +7,7 @@
 import { CalcError } from '@/utils/errors';
 import * as Z from '@/utils/integer';
 import type { Integer } from '@/utils/integer';
+import { mulModCost } from '@/utils/integer/power-mod';
 import { spend, stage, withProgress } from '@/utils/meter';
 import * as Q from '@/utils/rational';
 import type { Rational } from '@/utils/rational';
@@ -45,7 +46,7 @@ function eliminate(matrix: Matrix, reduced: boolean): Elimination {
       const pivot = rows[top][column];
       for (let i = reduced ? 0 : top; i < rows.length; i++) {
         if (i === top) continue;
-        spend(ENTRY_COST * rows[i].length);
+        spend((ENTRY_COST + mulModCost(pivot)) * rows[i].length);
         const lead = rows[i][column];
         rows[i] = rows[i].map((entry, j) =>
           Z.div(Z.sub(Z.mul(pivot, entry), Z.mul(lead, rows[top][j])), previous),
