@@ -4,21 +4,22 @@ import { resolve } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { buildSync } from 'esbuild';
 
-import type { JobOutcome } from '@/types/jobs';
+import type { JobOutcome, JobType } from '@/types/jobs';
 
-import { digitsOf, outputOf } from './jobs';
+import { comparable, digitsOf, outputOf, type AnyJob } from './jobs';
 import { runInShell } from './shell';
+import { TEXT_ENCODER } from './text-encoder';
+import { SLOW_ON_HERMES, toolJobs } from './tool-jobs';
+import { runInWorker } from './worker';
 
 const HERMES = `node_modules/hermes-engine-cli/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermes`;
 
 /** Runs the inline path on Hermes, which has the phones' BigInt cap. Null means handed over. */
-function inlineOnHermes(expressions: string[]): (JobOutcome<'digits'> | null)[] {
-  const inputs = expressions.map((expression) =>
-    digitsOf({ expression, angle: 'deg' }, expression.includes('sqrt(2)') ? 'whole' : 10),
-  );
+function runOnHermes<T extends JobType>(jobs: AnyJob<T>[]): (JobOutcome<T> | null)[] {
   const contents = `import { runWithinBudget } from './services/engine/jobs/run-within-budget';
-    for (const input of ${JSON.stringify(inputs)}) {
-      print(JSON.stringify(runWithinBudget('digits', input, () => {}) ?? null));
+    import { seededRandom } from './utils/number-theory/random.test-support';
+    for (const { type, input } of ${JSON.stringify(jobs)}) {
+      print(JSON.stringify(runWithinBudget(type, input, seededRandom()) ?? null));
     }`;
   const [bundle] = buildSync({
     stdin: { contents, resolveDir: process.cwd() },
@@ -35,8 +36,16 @@ function inlineOnHermes(expressions: string[]): (JobOutcome<'digits'> | null)[] 
       ['babel-preset-expo', { unstable_transformProfile: 'hermes-v0', enableBabelRuntime: false }],
     ],
   });
-  return runInShell(HERMES, ['-w'], `var performance = Date; ${code}`);
+  return runInShell(HERMES, ['-w'], `var performance = Date; ${TEXT_ENCODER}; ${code}`);
 }
+
+const inlineOnHermes = (expressions: string[]) =>
+  runOnHermes<'digits'>(
+    expressions.map((expression) => ({
+      type: 'digits',
+      input: digitsOf({ expression, angle: 'deg' }, expression.includes('sqrt(2)') ? 'whole' : 10),
+    })),
+  );
 
 test('Hermes computes small expressions inline', () => {
   const cases: [string, bigint][] = [
@@ -73,4 +82,22 @@ test('Hermes agrees with V8 on roots, powers and quotients of every inline size'
 test('Hermes hands over before its cap', () => {
   const large = ['2^100000', '2^65000', '1000000!', '7^3000*7^3000', '9'.repeat(30_000)];
   expect(inlineOnHermes(large)).toEqual(large.map(() => null));
+});
+
+test("Hermes agrees with V8 on every tool's small jobs", () => {
+  const jobs = toolJobs('small');
+  expect(runOnHermes(jobs).map(comparable)).toEqual(runInWorker('node', jobs).map(comparable));
+});
+
+test("Hermes hands over each tool's large jobs, or else agrees with V8", () => {
+  const jobs = toolJobs('large');
+  const outcomes = runOnHermes(jobs);
+  const kept = jobs.filter((_, at) => outcomes[at] !== null);
+  expect(outcomes.filter(Boolean).map(comparable)).toEqual(
+    runInWorker('node', kept).map(comparable),
+  );
+});
+
+test('Hermes hands over work that is mostly long division', () => {
+  expect(runOnHermes(SLOW_ON_HERMES)).toEqual(SLOW_ON_HERMES.map(() => null));
 });

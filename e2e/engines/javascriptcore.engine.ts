@@ -1,26 +1,15 @@
 import { expect, test } from '@playwright/test';
 
-import workerSource from '@/build/engine-worker';
-import type { JobOutcome } from '@/types/jobs';
 import type { Base } from '@/types/value';
 
-import { digest, digitsOf, outputOf } from './jobs';
-import { runInShell } from './shell';
-import { TEXT_DECODER } from './text-decoder';
+import { comparable, digest, digitsOf, outputOf } from './jobs';
+import { toolJobs } from './tool-jobs';
+import { runInWorker } from './worker';
 
-/** Runs the phones' own worker script in `jsc`, whose BigInt stops at about 315,000 digits. */
+/** The BigInt of `jsc` stops at about 315,000 digits. */
 function digitsOnJsc(expression: string, base: Base): string {
   const input = digitsOf({ expression, angle: 'deg' }, base);
-  const job = { id: 1, lane: 'digits', type: 'digits', input };
-  const [outcome] = runInShell<JobOutcome<'digits'>>(
-    'jsc',
-    [],
-    `var self = { postMessage: ({ body }) => body.outcome && print(JSON.stringify(body.outcome)) };
-    ${TEXT_DECODER};
-    ${workerSource};
-    self.onmessage({ data: ${JSON.stringify({ body: { job }, texts: [] })} });`,
-  );
-  return outputOf(outcome);
+  return outputOf(runInWorker('jsc', [{ type: 'digits', input }])[0]);
 }
 
 function rangeProduct(from: bigint, to: bigint): bigint {
@@ -49,5 +38,14 @@ for (const [name, expression, base, expected] of CASES) {
     const digits = expected().toString(base).toUpperCase();
     expect(digits.length).toBeGreaterThan(1_000_000);
     expect(digest(digitsOnJsc(expression, base))).toBe(digest(digits));
+  });
+}
+
+for (const size of ['small', 'large'] as const) {
+  test(`JavaScriptCore agrees with V8 on every tool's ${size} jobs`, () => {
+    const jobs = toolJobs(size);
+    const outcomes = runInWorker('jsc', jobs);
+    expect(size === 'large' ? outcomes.map(outputOf) : outcomes).toHaveLength(jobs.length);
+    expect(outcomes.map(comparable)).toEqual(runInWorker('node', jobs).map(comparable));
   });
 }

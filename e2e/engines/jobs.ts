@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
 
-import type { JobInput, JobOutcome, JobOutput, JobType } from '@/types/jobs';
+import type { JobInput, JobOutcome, JobOutput, JobRequest, JobType } from '@/types/jobs';
 import type { Recipe, ValuePart } from '@/types/value';
+
+export type AnyJob<T extends JobType = JobType> = Pick<JobRequest<T>, 'type' | 'input'>;
 
 /** Takes minutes, in little memory. */
 export const ENDLESS = 'nextprime(10^6000)';
@@ -29,3 +31,12 @@ export function outputOf<T extends JobType>(outcome: JobOutcome<T>): JobOutput<T
 /** Stands for a long text in assertions, so that a failure does not print a million digits. */
 export const digest = (text: string) =>
   `${text.length} ${text.slice(0, 20)} ${createHash('sha256').update(text).digest('hex')}`;
+
+/** An outcome without its time, and with digests for long texts, to compare between engines. */
+export const comparable = (outcome: JobOutcome<JobType> | null): unknown =>
+  JSON.parse(JSON.stringify(outcome), (key, value) => {
+    if (key === 'ms') return undefined;
+    // Engines differ in the last bits of a logarithm.
+    if (typeof value === 'number') return Math.fround(value);
+    return typeof value === 'string' && value.length > 200 ? digest(value) : value;
+  });

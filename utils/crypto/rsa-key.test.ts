@@ -1,9 +1,11 @@
-import crypto, { checkPrimeSync, randomFillSync as random } from 'node:crypto';
+import crypto, { checkPrimeSync } from 'node:crypto';
 
 import * as Z from '@/utils/integer';
+import { seededRandom } from '@/utils/number-theory/random.test-support';
 
 import { breakKey, buildKey, carmichael, crtPower, generateKey, keyProblems } from '.';
 
+const random = seededRandom();
 const bytesOf = (x, length = Math.ceil(Z.bitLength(x) / 8)) =>
   Buffer.from(Z.toString(x, 16).padStart(2 * length, '0'), 'hex');
 
