@@ -97,6 +97,14 @@ test('a result above the maximum digits is computed once confirmed', async ({ pa
   await expectSaved(page, ['1000000!']);
 });
 
+test('a result is saved from the worker that computed it', async ({ page }) => {
+  await openApp(page, '/', { maxDigits: 10_000 });
+  await calculate(page, '2^100000');
+  await page.getByTestId('confirm').click();
+  await expectSaved(page, ['2^100000']);
+  expect(page.workers().filter((worker) => worker.url().startsWith('blob:'))).toHaveLength(1);
+});
+
 test('a dead worker loses nothing, and the next calculation works', async ({ page }) => {
   await page.addInitScript(() => {
     const { postMessage } = Worker.prototype;

@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 
 import { chromium, expect } from '@playwright/test';
 
+import { chromiumOptions } from '../support/chromium';
+
 /** A browser engine with one window, driven as a WebView's host drives it. */
 export interface Browser {
   /** Opens an empty document on an ordinary origin, as `baseUrl` gives. */
@@ -32,8 +34,8 @@ export async function launchChromium(): Promise<
 > {
   const site = await serveBlank();
   const browser = await chromium.launch({
-    executablePath: '/usr/bin/chromium',
-    args: ['--js-flags=--expose-gc'],
+    ...chromiumOptions,
+    args: [...chromiumOptions.args, '--js-flags=--expose-gc'],
   });
   const page = await browser.newPage();
   const errors: string[] = [];

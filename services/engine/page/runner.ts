@@ -86,10 +86,17 @@ export class Runner {
   }
 
   private receive(message: FromWorker): void {
-    if (message.kind === 'idle') return this.becomeIdle(message.holds);
-    if (message.id !== this.job?.id) return;
-    if (message.kind === 'outcome') {
-      if (message.outcome.state === 'cancelled' && !this.isCancelling) {
+    if (message.kind !== 'idle') return this.relay(message);
+    this.started = true;
+    this.holds = message.holds;
+    if (message.ended) this.relay(message.ended);
+    this.becomeIdle();
+  }
+
+  private relay(event: EngineEvent): void {
+    if (event.id !== this.job?.id) return;
+    if (event.kind === 'outcome') {
+      if (event.outcome.state === 'cancelled' && !this.isCancelling) {
         // Nobody cancelled, so polling is unreliable here: run the job again without it.
         this.revoke();
         this.cancelUrls = undefined;
@@ -97,12 +104,10 @@ export class Runner {
       }
       this.job = undefined;
     }
-    this.owner.emit(message);
+    this.owner.emit(event);
   }
 
-  private becomeIdle(holds: string[]): void {
-    this.started = true;
-    this.holds = holds;
+  private becomeIdle(): void {
     if (this.job) return this.run(this.job);
     if (this.isCancelling && this.cancelUrls) this.cancelUrls.live = scriptUrl('');
     clearTimeout(this.grace);

@@ -54,10 +54,14 @@ self.onmessage = ({ data }) => {
   const { job, cancelUrls } = message;
   serveJob(job, {
     cache,
-    post,
+    post: (event) =>
+      post(
+        event.kind === 'outcome'
+          ? { kind: 'idle', holds: cache.fingerprints(), ended: event }
+          : event,
+      ),
     random,
     isCancelled: () => cancelUrls !== undefined && isRevoked(cancelUrls),
   });
-  post({ kind: 'idle', holds: cache.fingerprints() });
 };
 post({ kind: 'idle', holds: [] });

@@ -13,5 +13,8 @@ export type ToWorker =
 
 export type FromWorker =
   | EngineEvent
-  /** Sent at start and after each job, with the fingerprints of the values in its cache. */
-  | { kind: 'idle'; holds: string[] };
+  /**
+   * Sent at start and after each job, with the fingerprints of the values in its cache. The job's
+   * outcome comes with it, or the app would ask for digits that no worker is yet known to hold.
+   */
+  | { kind: 'idle'; holds: string[]; ended?: EngineEvent };
