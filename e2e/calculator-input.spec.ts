@@ -165,15 +165,27 @@ for (const [width, height, textScale] of [
   });
 }
 
-test('an error moves nothing on a small phone', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 640 });
-  await openApp(page);
-  await calculate(page, '255');
-  const before = await page.getByTestId('base-panel').boundingBox();
-  await calculate(page, '3+*4');
-  await expect(page.getByTestId('error')).toBeVisible();
-  expect(await page.getByTestId('base-panel').boundingBox()).toEqual(before);
-});
+for (const [width, height, top, bottom] of [
+  [360, 640, 0, 0],
+  [375, 812, 50, 34],
+  [390, 844, 47, 34],
+]) {
+  test(`an error moves nothing at ${width}×${height}, between the system's bars`, async ({
+    page,
+    context,
+  }) => {
+    await page.setViewportSize({ width, height });
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
+    await openApp(page);
+    await calculate(page, '255');
+    expect((await field(page).boundingBox())?.y).toBe(top);
+    const before = await page.getByTestId('base-panel').boundingBox();
+    await calculate(page, '3+*4');
+    await expect(page.getByTestId('error')).toBeVisible();
+    expect(await page.getByTestId('base-panel').boundingBox()).toEqual(before);
+  });
+}
 
 test('landscape shows the functions beside the digits, and turning keeps the text', async ({
   page,

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConfirmLarge } from '@/components/engine';
 import { size, space, useTheme } from '@/components/theme';
@@ -20,8 +21,8 @@ const clamp = (x: number, min: number, max: number): number => Math.max(min, Mat
 
 /** Narrower landscape windows have no room for function keys beside both digits and display. */
 const EXTENDED_FROM = 720;
-/** From this height the base panel has room for full-size rows. */
-const ROOMY_FROM = 780;
+/** From this height between the system's bars, the base panel has room for full-size rows. */
+const ROOMY_FROM = 760;
 const LARGEST_KEY = 64;
 
 function useAppliedSettings(): void {
@@ -34,6 +35,7 @@ export function CalculatorScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const [systemKeyboard, setSystemKeyboard] = useState(false);
   const toggleKeyboard = useCallback(() => setSystemKeyboard((shown) => !shown), []);
   const hideKeyboard = useCallback(() => setSystemKeyboard(false), []);
@@ -44,7 +46,8 @@ export function CalculatorScreen(): ReactElement {
   useAppliedSettings();
 
   const landscape = width > height;
-  const dense = height < ROOMY_FROM;
+  const room = height - top - bottom;
+  const dense = room < ROOMY_FROM;
   const extended = landscape && width >= EXTENDED_FROM;
   // A phone has no room for both keyboards and the result.
   const keypadShown = !systemKeyboard || Platform.OS === 'web';
@@ -54,7 +57,7 @@ export function CalculatorScreen(): ReactElement {
         borderLeftWidth: size.line,
       }
     : {
-        height: clamp(height * 0.37, keysSpan(5, size.key) + size.line, keysSpan(5, LARGEST_KEY)),
+        height: clamp(room * 0.37, keysSpan(5, size.key) + size.line, keysSpan(5, LARGEST_KEY)),
         borderTopWidth: size.line,
       };
 
@@ -70,7 +73,7 @@ export function CalculatorScreen(): ReactElement {
             <View
               style={[
                 styles.field,
-                !dense && styles.roomyField,
+                !dense && top === 0 && styles.offEdge,
                 !untouched && styles.grow,
                 { backgroundColor: colors.surface, borderColor: colors.line },
               ]}
@@ -98,5 +101,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   grow: { flexGrow: 1 },
   field: { borderBottomWidth: size.line },
-  roomyField: { paddingVertical: space.sm },
+  offEdge: { paddingTop: space.sm },
 });
