@@ -60,7 +60,7 @@ export function CollatzScreen(): ReactElement {
             title={t('collatz.intro.title')}
             message={t('collatz.intro.message')}
           >
-            <ExampleChips expressions={EXAMPLES} onChoose={run} />
+            <ExampleChips centred expressions={EXAMPLES} onChoose={run} />
           </EmptyState>
         }
       >

@@ -36,7 +36,7 @@ export function PathChart({ trace, at, width, height }: PathChartProps): ReactEl
     const [least, most] = [Math.min(...levels), Math.max(...levels)];
     const plain = (value: number): string => formatDouble(value, style);
     const write = (level: number): string =>
-      isLog && level > 3 ? `1e${level}` : plain(isLog ? 10 ** level : level);
+      isLog && level > 2 ? `1e${level}` : plain(isLog ? 10 ** level : level);
     const gutter = characterWidth * write(Math.ceil(most)).length + space.md;
     const steps = Math.max(1, trace[trace.length - 1].step);
     const across = scaleLinear([0, steps], [gutter, width - space.lg]);

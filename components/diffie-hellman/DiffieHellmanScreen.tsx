@@ -60,6 +60,7 @@ export function DiffieHellmanScreen(): ReactElement {
       ref={(input) => void (inputs.current[name] = input)}
       keepCase
       label={t(`diffieHellman.field.${name}`)}
+      hint={name === 'p' ? t('diffieHellman.pHint') : undefined}
       placeholder={name === 'a' || name === 'b' ? t('diffieHellman.random') : undefined}
       value={texts[name]}
       error={failure?.field === name ? failure : undefined}

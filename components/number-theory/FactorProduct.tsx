@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { useNumberStyle, ValueView } from '@/components/number';
-import { space } from '@/components/theme';
+import { space, useTheme } from '@/components/theme';
 import { Column, Row, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { Factors } from '@/types/number-theory';
@@ -18,13 +18,14 @@ const SHORT_PRODUCT = 18;
 const ONE_LINE = 26;
 
 /** Lets a long prime wrap after a grouping mark, and not in the middle of a group. */
-const breakable = (text: string): string =>
-  text.length > ONE_LINE ? text.replace(/[,.]/g, '$&\u200B') : text;
+const breakable = (text: string, fontScale: number): string =>
+  text.length * fontScale > ONE_LINE ? text.replace(/[,.]/g, '$&\u200B') : text;
 
 /** Prime powers as a product. A table lists them if they are many, and long primes stand apart. */
 export function FactorProduct(found: Factors): ReactElement {
   const { t } = useTranslation();
   const style = useNumberStyle();
+  const { fontScale } = useTheme();
   const { negative, factors, longPrimes } = found;
   const many = factors.length > TERMS_SHOWN;
   const terms = [
@@ -33,11 +34,12 @@ export function FactorProduct(found: Factors): ReactElement {
       .slice(0, TERMS_SHOWN)
       .map(
         ([prime, exponent]) =>
-          breakable(primeText(prime, style)) + (exponent > 1 ? superscript(exponent) : ''),
+          breakable(primeText(prime, style), fontScale) +
+          (exponent > 1 ? superscript(exponent) : ''),
       ),
     ...(many ? [ELLIPSIS] : []),
   ];
-  const variant = terms.join('·').length > SHORT_PRODUCT ? 'number' : 'numberLarge';
+  const variant = terms.join('·').length * fontScale > SHORT_PRODUCT ? 'number' : 'numberLarge';
 
   return (
     <Column $gap="md">

@@ -78,7 +78,7 @@ export function NumberTheoryScreen(): ReactElement {
             title={t(`numberTheory.${action}Action.title`)}
             message={t(`numberTheory.${action}Action.message`)}
           >
-            <ExampleChips expressions={EXAMPLES[action]} onChoose={(n) => run({ n })} />
+            <ExampleChips centred expressions={EXAMPLES[action]} onChoose={(n) => run({ n })} />
           </EmptyState>
         }
       >

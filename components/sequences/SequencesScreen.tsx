@@ -85,7 +85,7 @@ export function SequencesScreen(): ReactElement {
             title={t(`sequences.${name}.start`)}
             message={t(`sequences.${name}.about`)}
           >
-            <Row $wrap $gap="sm">
+            <Row $wrap $gap="sm" $justify="center">
               {EXAMPLES.map((n) => (
                 <Chip
                   key={n}

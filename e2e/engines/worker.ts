@@ -23,7 +23,7 @@ export function runInWorker<T extends JobType>(
     ${workerSource};
     ${JSON.stringify(jobs)}.forEach((job, id) => {
       crypto.getRandomValues = (${seededRandom})();
-      self.onmessage({ data: { body: { job: { ...job, id, lane: 'tools' } }, texts: [] } });
+      self.onmessage({ data: { body: { kind: 'run', job: { ...job, id, lane: 'tools' } }, texts: [] } });
     });`,
   );
 }

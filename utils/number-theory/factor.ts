@@ -60,6 +60,10 @@ export function factorize(
   let factors: PrimePower[] = [];
   let remainder = Z.abs(n);
 
+  function report(state: RemainderState): void {
+    if (remainder !== 1n) onPartial?.({ factors, remainder, ...state });
+  }
+
   /** Moves those of `primes` that divide the remainder to the factors. */
   function take(primes: Z.Integer[]): void {
     if (!primes.length) return;
@@ -69,10 +73,11 @@ export function factorize(
       .filter(({ exponent }) => exponent > 0)
       .sort((a, b) => Z.compare(a.prime, b.prime));
     remainder = rest;
-    if (remainder !== 1n) onPartial?.({ factors, remainder, composite: false });
+    report({ composite: false });
   }
 
   return withProgress(() => {
+    report({ composite: false });
     let tried = 0;
     for (const limit of TRIAL_STAGES) {
       if (remainder === 1n) break;
@@ -85,7 +90,7 @@ export function factorize(
       if (worthTesting && isProbablePrime(remainder, random)) take([remainder]);
     }
     const reportComposite = (soughtDigits?: number): void =>
-      onPartial?.({ factors, remainder, composite: true, soughtDigits });
+      report({ composite: true, soughtDigits });
     while (remainder !== 1n) take([largePrimeFactor(remainder, random, reportComposite)]);
     return factors;
   });

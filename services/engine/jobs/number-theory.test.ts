@@ -49,6 +49,16 @@ test('a fresh engine makes a huge remainder again from a short recipe', () => {
   expect(JSON.stringify(last.remainder.recipe).length).toBeLessThan(200);
 });
 
+test('Cancel before the first factor leaves n as the remainder, untested', () => {
+  let last;
+  const spend = () => {
+    if (last) throw new Interrupted();
+  };
+  run('factorize', '10^5000+7', { spend, partial: (found) => (last = found) });
+  expect(last).toMatchObject({ factors: [], composite: false });
+  expect(remade(last.remainder)).toBe(String(10n ** 5000n + 7n));
+});
+
 test('rho says how long the primes are that it has come to', () => {
   const sought = new Set();
   run('factorize', '100000000003*(2^89-1)', { partial: (found) => sought.add(found.soughtDigits) });

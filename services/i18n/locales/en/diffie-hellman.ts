@@ -4,6 +4,7 @@ export const diffieHellman = {
   group: 'Public numbers',
   secrets: 'Secrets',
   field: { p: 'Prime p', g: 'Generator g', a: 'Alice’s secret a', b: 'Bob’s secret b' },
+  pHint: 'Write 0x before hexadecimal digits',
   random: 'Random',
   secretsHint: 'A secret left empty is drawn at random. Secrets are never stored.',
   size: 'Bits of a generated p',

@@ -8,6 +8,7 @@ export const diffieHellman: Translation<typeof english> = {
   group: 'Numeri pubblici',
   secrets: 'Segreti',
   field: { p: 'Primo p', g: 'Generatore g', a: 'Segreto a di Alice', b: 'Segreto b di Bob' },
+  pHint: 'Scrivi 0x prima delle cifre esadecimali',
   random: 'Casuale',
   secretsHint:
     'Un segreto lasciato vuoto viene estratto a caso. I segreti non vengono mai salvati.',
