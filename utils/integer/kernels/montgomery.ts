@@ -202,9 +202,13 @@ function multiplyDoubles(out: usize, a: usize, b: usize): void {
   else reduceByQuotient(out);
 }
 
-/** `out` may be `a` or `b`. */
+/** `out` may be `a` or `b`. The lengths that rho meets most are compiled with no tests of length. */
 export function montgomeryMultiply(out: usize, a: usize, b: usize): void {
   if (inDoubles) multiplyDoubles(out, a, b);
+  else if (count === 3) inline.always(multiplyIntegers(out, a, b, 3));
+  else if (count === 4) inline.always(multiplyIntegers(out, a, b, 4));
+  else if (count === 5) inline.always(multiplyIntegers(out, a, b, 5));
+  else if (count === 6) inline.always(multiplyIntegers(out, a, b, 6));
   else multiplyIntegers(out, a, b, count);
 }
 
