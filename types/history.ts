@@ -11,6 +11,15 @@ export interface Tag {
   color: string;
 }
 
+/** A number in decimal, as the Calculator showed it. */
+export interface DecimalForm {
+  /** The start of its raw text, ending in "…" when there is more. */
+  preview: string;
+  /** How many digits stand before the point. */
+  wholeDigits: number;
+  rounded: boolean;
+}
+
 /** What a list needs of an entry. Its size does not depend on the size of the calculation. */
 export interface HistoryRow {
   id: string;
@@ -27,6 +36,8 @@ export interface HistoryRow {
   digitCount: number;
   /** Only the first digits are stored, followed by "…". The recipe gives the rest. */
   truncated: boolean;
+  /** Of an approximation, or of a fraction unless it was saved under schema version 1. */
+  decimal?: DecimalForm;
   /** Absent for text. */
   angle?: AngleUnit;
 }

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSpokenWords } from '@/components/number/useSpokenValue';
 import { space } from '@/components/theme';
 import { Badge, Frame, Icon, Row, Text, Touchable } from '@/components/ui';
 import { formatDateTime, useTranslation } from '@/services/i18n';
@@ -10,7 +9,7 @@ import type { NumberStyle } from '@/utils/format';
 
 import { deleteWithUndo } from './actions';
 import { EntryTools } from './EntryTools';
-import { expressionText, isLongNumber, resultText, spokenResult } from './row-text';
+import { expressionText, resultText, sizeText, spokenResult } from './row-text';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface EntryRowProps {
@@ -21,6 +20,10 @@ interface EntryRowProps {
   onAddTag: (row: HistoryRow) => void;
 }
 
+/** Keeps "=" with its number, and lets a product break between its factors. */
+const withLineBreaks = (text: string): string =>
+  text.replace(/([=≈]) /g, '$1\u00A0').replaceAll('·', '·\u200B');
+
 export const EntryRow = memo(function EntryRow({
   row,
   numberStyle: style,
@@ -29,16 +32,13 @@ export const EntryRow = memo(function EntryRow({
   onAddTag,
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const words = useSpokenWords();
   const { id, starred, tags, truncated } = row;
   const expression = expressionText(row, style);
   const time = formatDateTime(row.createdAt, style.locale);
+  const size = sizeText(row, t);
   const spoken = [
     expression,
-    t('number.spoken.named', {
-      name: t('number.spoken.result'),
-      value: spokenResult(row, style, words),
-    }),
+    spokenResult(row, style, t),
     time,
     truncated && t('history.truncated'),
     starred && t('history.starredEntry'),
@@ -72,13 +72,11 @@ export const EntryRow = memo(function EntryRow({
             {starred && !editing && <Icon name="star" tone="accentInk" size={20} />}
           </Row>
           <Text variant="number" numberOfLines={3} testID="history-result">
-            {resultText(row, style)}
+            {withLineBreaks(resultText(row, style))}
           </Text>
           <Row $wrap $gap="sm">
             <Text variant="small" tone="muted" style={styles.shrink}>
-              {isLongNumber(row)
-                ? `${time} · ${t('number.digits', { count: row.digitCount })}`
-                : time}
+              {size ? `${time} · ${size}` : time}
             </Text>
             {truncated && <Badge label={t('history.truncated')} />}
             {!editing &&

@@ -1,17 +1,11 @@
-import { startJob } from '@/services/engine';
-import { clearHistory, saveText, saveValue } from '@/services/history';
+import { addValue as save } from '@/scripts/jest/history';
+import { clearHistory, saveText } from '@/services/history';
 import { readHistory } from '@/services/history/database';
 
 import { readSnapshot } from './snapshot';
 
 const EN = { locale: 'en', groupDigits: true };
 const IT = { locale: 'it', groupDigits: true };
-
-async function save(text, places = 10) {
-  const { output } = await startJob('evaluate', { text, locale: 'en', angle: 'deg', places })
-    .outcome;
-  await saveValue(output, { kind: 'calc', durationMs: 1, places });
-}
 
 beforeEach(clearHistory);
 
@@ -29,13 +23,14 @@ test.each([
   ['1234*1000', EN, '= 1,234,000', ''],
   ['1234*1000', IT, '= 1.234.000', ''],
   ['1234*1000', { ...EN, groupDigits: false }, '= 1234000', ''],
-  ['-10.5+2.6', EN, '= −79/10', ''],
+  ['-10.5+2.6', EN, '= −79/10 = −7.9', ''],
+  ['1.05^30', EN, '≈ 4.3219423752', ''],
   ['sqrt(2)', IT, '≈ 1,4142135624', ''],
   ['10^28', EN, '= 10,000,000,000,000,000,000,000,000,000', ''],
   ['10^29', EN, '= 100,000,000,000,000,000,000,000,000,0…', '30 digits'],
   ['2^100000', EN, '= 9,990,020,930,143,845,079,440,327,643…', '30,103 digits'],
   ['2^100000', IT, '= 9.990.020.930.143.845.079.440.327.643…', '30.103 cifre'],
-  ['10^60/3', EN, `= 1${',000'.repeat(9)}…`, 'Part of a fraction'],
+  ['10^60/3', EN, `≈ ${'333,'.repeat(9)}3…`, '60 whole digits'],
 ])('%s in %j shows %s', async (text, style, resultPreview, note) => {
   await save(text);
   expect(await readSnapshot(style)).toMatchObject({ resultPreview, note });
@@ -47,7 +42,8 @@ test('a cut decimal stays marked as approximate, in sight and in speech', async 
     expression: 'sqrt(2,5)',
     resultPreview: '≈ 1,58113883008418966599944677221635926…',
     note: 'Mostrato in parte',
-    spoken: 'Ultimo calcolo: sqrt(2,5). Risultato: circa 1,5811388300841896…. Apre la Calcolatrice',
+    spoken:
+      'Ultimo calcolo: sqrt(2,5). Risultato: circa 1,58113883008418966…. Apre la Calcolatrice',
   });
 });
 

@@ -1,7 +1,10 @@
-import type { TFunction } from 'i18next';
-
-import { expressionText, resultText, spokenResult } from '@/components/history/row-text';
-import { spokenWords } from '@/components/number/useSpokenValue';
+import {
+  expressionText,
+  isShortFraction,
+  resultText,
+  sizeText,
+  spokenResult,
+} from '@/components/history/row-text';
 import { listEntries } from '@/services/history';
 import { i18n } from '@/services/i18n';
 import type { HistoryRow } from '@/types/history';
@@ -19,12 +22,6 @@ function cut(text: string, length: number): string {
   return kept.replace(/[.,;\s]+$/, '') + ELLIPSIS;
 }
 
-/** A fraction that is cut before its bar would otherwise pass for an integer. */
-function noteOnCut({ form, digitCount }: HistoryRow, t: TFunction): string {
-  if (form === 'integer') return t('number.digits', { count: digitCount });
-  return t(form === 'fraction' ? 'widget.cutFraction' : 'widget.cut');
-}
-
 function snapshotOf(row: HistoryRow | undefined, style: NumberStyle): WidgetSnapshot {
   const t = i18n.getFixedT(style.locale);
   const say = (...parts: string[]): string => [...parts, t('widget.opens')].join('. ');
@@ -35,14 +32,12 @@ function snapshotOf(row: HistoryRow | undefined, style: NumberStyle): WidgetSnap
 
   const expression = cut(expressionText(row, style), LONGEST_EXPRESSION);
   const resultPreview = cut(resultText(row, style, LONGEST_RESULT), LONGEST_RESULT);
-  const note = resultPreview.endsWith(ELLIPSIS) ? noteOnCut(row, t) : '';
-  const value = spokenResult(row, style, spokenWords(t));
-  const result = t('number.spoken.named', { name: t('number.spoken.result'), value });
+  const isCut = resultPreview.endsWith(ELLIPSIS) && !isShortFraction(row);
   return {
     expression,
     resultPreview,
-    note,
-    spoken: say(t('widget.latest', { expression }), result),
+    note: isCut ? (sizeText(row, t) ?? t('widget.cut')) : '',
+    spoken: say(t('widget.latest', { expression }), spokenResult(row, style, t)),
   };
 }
 

@@ -13,11 +13,14 @@ export type NewEntry = Omit<
 >;
 
 /** A row as ROW_COLUMNS selects it. */
-export type StoredRow = Omit<HistoryRow, 'starred' | 'truncated' | 'tags' | 'angle'> & {
+export type StoredRow = Omit<HistoryRow, 'starred' | 'truncated' | 'tags' | 'angle' | 'decimal'> & {
   starred: number;
   truncated: number;
   tags: string;
   angle: AngleUnit | null;
+  decimal: string | null;
+  wholeDigits: number;
+  rounded: number;
 };
 
 type Step = Omit<Recipe, 'ans'>;
@@ -27,19 +30,22 @@ export const ROW_COLUMNS = `
   id, kind, created_at AS createdAt, duration_ms AS durationMs, starred,
   expression_preview AS expressionPreview, result_preview AS resultPreview,
   form, digit_count AS digitCount, truncated, angle,
+  decimal_preview AS decimal, whole_digits AS wholeDigits, rounded,
   (SELECT json_group_array(json_object('name', name, 'color', color))
    FROM entry_tags JOIN tags ON key = tag WHERE entry_tags.entry = seq) AS tags`;
 
 /** CROSS makes SQLite test the small row before it looks up the texts. */
 export const WITH_TEXTS = 'entries CROSS JOIN entry_texts ON entry_texts.entry = seq';
 
-export function toRow({ starred, truncated, tags, angle, ...rest }: StoredRow): HistoryRow {
+export function toRow(stored: StoredRow): HistoryRow {
+  const { starred, truncated, tags, angle, decimal, wholeDigits, rounded, ...rest } = stored;
   return {
     ...rest,
     starred: starred === 1,
     truncated: truncated === 1,
     tags: JSON.parse(tags),
     angle: angle ?? undefined,
+    decimal: decimal ? { preview: decimal, wholeDigits, rounded: rounded === 1 } : undefined,
   };
 }
 
@@ -57,7 +63,8 @@ export function insertEntry(entry: NewEntry): Promise<void> {
   return writeHistory(async (database) => {
     const { lastInsertRowId } = await database.runAsync(
       `INSERT INTO entries (id, kind, created_at, duration_ms, expression_preview, result_preview,
-         form, digit_count, truncated, angle) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+         form, digit_count, truncated, angle, decimal_preview, whole_digits, rounded)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       [
         randomUUID(),
         entry.kind,
@@ -69,6 +76,9 @@ export function insertEntry(entry: NewEntry): Promise<void> {
         entry.digitCount,
         Number(entry.truncated),
         entry.recipe?.angle ?? null,
+        entry.decimal?.preview ?? null,
+        entry.decimal?.wholeDigits ?? 0,
+        Number(entry.decimal?.rounded ?? false),
       ],
     );
     await database.runAsync(

@@ -1,4 +1,4 @@
-import { addText as add } from '@/scripts/jest/history';
+import { addText as add, addValue } from '@/scripts/jest/history';
 
 import {
   addTag,
@@ -54,6 +54,11 @@ test('an expression is found as either language writes it, whatever its spaces',
   await add('gcd(4, 6) − 1.5', '1/2');
   expect(await found({ text: 'GCD(4,6)-1.5=1/2' })).toHaveLength(1);
   expect(await found({ text: 'gcd(4; 6) - 1,5', locale: 'it' })).toHaveLength(1);
+});
+
+test('a fraction is found by its decimal', async () => {
+  await addValue('19.99*3');
+  expect(await found({ text: '59,97', locale: 'it' })).toEqual(['19.99*3']);
 });
 
 describe('inside long entries', () => {

@@ -1,13 +1,15 @@
 import { readDigits } from '@/services/engine';
-import type { HistoryEntry } from '@/types/history';
+import type { DecimalForm, HistoryEntry } from '@/types/history';
 import type { DigitsPreview, ShownValue, ValuePart, ValueSummary } from '@/types/value';
 import { ELLIPSIS } from '@/utils/format';
+
+import { preview } from './schema';
 
 export const MAX_STORED_DIGITS = 1_000_000;
 /** Small enough that a request for the screen never waits long behind one. */
 const CHUNK_DIGITS = 250_000;
 
-type StoredResult = Pick<HistoryEntry, 'resultDecimal' | 'digitCount' | 'truncated'>;
+type StoredResult = Pick<HistoryEntry, 'resultDecimal' | 'digitCount' | 'truncated' | 'decimal'>;
 
 /** A run of digits and the mark before it. A run with no `part` is all in its `head`. */
 interface Run {
@@ -34,6 +36,17 @@ function runsOf(summary: ValueSummary): Run[] {
   }
 }
 
+function decimalForm(summary: ValueSummary): DecimalForm | undefined {
+  if (summary.kind === 'integer') return undefined;
+  const { whole, fraction, rounded } = summary.decimal;
+  const rest = whole.tail ? ELLIPSIS : fraction && `.${fraction}`;
+  return {
+    preview: preview((summary.negative ? '-' : '') + whole.head + rest),
+    wholeDigits: whole.count,
+    rounded: rounded || summary.kind === 'approximation',
+  };
+}
+
 /** The raw decimal text of a value, cut after MAX_STORED_DIGITS digits. */
 export async function storedResult(value: ShownValue, places: number): Promise<StoredResult> {
   const runs = runsOf(value.summary);
@@ -55,5 +68,6 @@ export async function storedResult(value: ShownValue, places: number): Promise<S
   }
   const digitCount = runs.reduce((sum, run) => sum + run.digits.count, 0);
   const truncated = digitCount > MAX_STORED_DIGITS;
-  return { resultDecimal: truncated ? text + ELLIPSIS : text, digitCount, truncated };
+  const resultDecimal = truncated ? text + ELLIPSIS : text;
+  return { resultDecimal, digitCount, truncated, decimal: decimalForm(value.summary) };
 }

@@ -48,6 +48,17 @@ export const MIGRATIONS: readonly string[] = [
   ) WITHOUT ROWID;
   CREATE INDEX entry_tags_by_tag ON entry_tags (tag, entry);
   `,
+  `
+  ALTER TABLE entries ADD COLUMN decimal_preview TEXT;
+  ALTER TABLE entries ADD COLUMN whole_digits INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE entries ADD COLUMN rounded INTEGER NOT NULL DEFAULT 0;
+
+  UPDATE entries SET
+    decimal_preview = result_preview,
+    whole_digits = iif(instr(result, '.'), instr(ltrim(result, '-'), '.') - 1, digit_count),
+    rounded = 1
+  FROM entry_texts WHERE entry = seq AND form = 'approximation';
+  `,
 ];
 
 /** A tag's identity. SQLite's NOCASE folds only ASCII, and would keep È apart from è. */
@@ -57,7 +68,7 @@ export function tagKey(name: string): string {
 
 const PREVIEW_LENGTH = 200;
 
-/** What `entries` keeps of a text. */
-export function preview(text: string): string {
-  return text.length > PREVIEW_LENGTH ? text.slice(0, PREVIEW_LENGTH) + ELLIPSIS : text;
+/** The start of a text: by default, what `entries` keeps of it. */
+export function preview(text: string, length = PREVIEW_LENGTH): string {
+  return text.length > length ? text.slice(0, length) + ELLIPSIS : text;
 }

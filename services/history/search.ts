@@ -39,6 +39,8 @@ function storedForm(text: string, locale: Locale): string {
   return locale === 'en' ? bare : bare.replace(/,/g, '.').replace(/;/g, ',');
 }
 
+const PREVIEWS = `concat_ws('=', expression_preview, result_preview, decimal_preview)`;
+
 const unspaced = (text: string): string => `replace(${text}, ' ', '')`;
 
 /** The search for text typed in `locale`, whatever its case and spaces; undefined for a blank. */
@@ -53,7 +55,7 @@ export function searchFor(text: string, locale: Locale): Search | undefined {
   const numeric = Number(/^[-−]?[\d./÷]+$/.test(stored));
   return {
     atHand: {
-      sql: `${anyIn(unspaced(`expression_preview || '=' || result_preview`))}
+      sql: `${anyIn(unspaced(PREVIEWS))}
         OR seq IN (SELECT entry FROM tags JOIN entry_tags ON tag = key WHERE ${anyIn(unspaced('name'))})`,
       values: [...patterns, ...patterns],
     },

@@ -14,6 +14,7 @@ export const history = {
   deleteNamed: 'Delete {{expression}}',
   deleted: 'Entry deleted',
   truncated: 'Stored in part',
+  wholeDigits: '{{count, grouped}} whole digits',
   empty: {
     title: 'No calculations yet',
     message: 'Press “=” and the result is saved here.',

@@ -17,6 +17,7 @@ export const history: Translation<typeof english> = {
   deleteNamed: 'Elimina {{expression}}',
   deleted: 'Voce eliminata',
   truncated: 'Salvato in parte',
+  wholeDigits: '{{count, grouped}} cifre intere',
   empty: {
     title: 'Ancora nessun calcolo',
     message: 'Premi “=” e il risultato viene salvato qui.',

@@ -3,7 +3,6 @@ import type { widget as english } from '../en/widget';
 export const widget: typeof english = {
   empty: 'Ancora nessun calcolo',
   cut: 'Mostrato in parte',
-  cutFraction: 'Frazione troncata',
   latest: 'Ultimo calcolo: {{expression}}',
   opens: 'Apre la Calcolatrice',
 };
