@@ -46,7 +46,12 @@ export function validSettings(fields: Record<string, unknown>): Partial<Settings
   );
 }
 
-/** Throws if the text is not a stored record at all. */
-export function parseSettings(text: string): Partial<Settings> {
-  return validSettings(stored.parse(JSON.parse(text)).settings);
+/** A missing or damaged record has no fields. */
+export function parseSettings(text: string | null): Partial<Settings> {
+  if (text === null) return {};
+  try {
+    return validSettings(stored.parse(JSON.parse(text)).settings);
+  } catch {
+    return {};
+  }
 }

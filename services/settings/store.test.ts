@@ -61,10 +61,28 @@ test('an invalid change is ignored', async () => {
   expect(useSettings.getState()).toMatchObject({ decimalPlaces: 50, groupDigits: false });
 });
 
-test('a failed save is counted, and the change holds', async () => {
+test('a failed save is counted, and the change holds and goes with the next save', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
   await updateSettings({ angleUnit: 'rad' });
   expect(useSettings.getState()).toMatchObject({ angleUnit: 'rad', failedSaves: 1 });
+  await updateSettings({ theme: 'dark' });
+  await loadSettings();
+  expect(useSettings.getState()).toMatchObject({ angleUnit: 'rad', theme: 'dark' });
+});
+
+test('changes keep each other, and what another tab saved in the meantime', async () => {
+  await loadSettings();
+  await AsyncStorage.setItem('settings', '{"version":1,"settings":{"angleUnit":"rad"}}');
+  await Promise.all([updateSettings({ theme: 'dark' }), updateSettings({ language: 'it' })]);
+  await loadSettings();
+  expect(useSettings.getState()).toMatchObject({ angleUnit: 'rad', theme: 'dark', language: 'it' });
+});
+
+test('a change replaces a damaged record', async () => {
+  await restartWith('{');
+  await updateSettings({ theme: 'dark' });
+  await loadSettings();
+  expect(useSettings.getState()).toMatchObject({ theme: 'dark', failedSaves: 0 });
 });
 
 test.each([

@@ -23,20 +23,30 @@ export const useSettings = create<SettingsState>(() => ({
   failedSaves: 0,
 }));
 
+/** Changes that are not stored yet. After a failed save they go with the next one. */
+let unsaved: Partial<Settings> = {};
+
+const readSaved = async (): Promise<Partial<Settings>> =>
+  parseSettings(await AsyncStorage.getItem(STORAGE_KEY));
+
 /** Reads the stored settings. If they cannot be read, the defaults apply. */
 export async function loadSettings(): Promise<void> {
-  const saved = await AsyncStorage.getItem(STORAGE_KEY)
-    .then((text) => (text === null ? {} : parseSettings(text)))
-    .catch(() => ({}));
+  const saved = await readSaved().catch(() => ({}));
   useSettings.setState({ ...DEFAULT_SETTINGS, ...saved, loaded: true });
 }
 
-/** Applies the valid fields of a change at once, then saves. Never rejects. */
+/**
+ * Applies the valid fields of a change at once, then saves those alone, since another browser tab
+ * may have changed the rest. Never rejects.
+ */
 export async function updateSettings(change: Partial<Settings>): Promise<void> {
-  useSettings.setState(validSettings(change));
-  const { loaded, failedSaves, ...settings } = useSettings.getState();
+  const valid = validSettings(change);
+  const saving = (unsaved = { ...unsaved, ...valid });
+  useSettings.setState(valid);
   try {
-    await AsyncStorage.setItem(STORAGE_KEY, serializeSettings(settings));
+    const saved = await readSaved();
+    await AsyncStorage.setItem(STORAGE_KEY, serializeSettings({ ...saved, ...saving }));
+    if (unsaved === saving) unsaved = {};
   } catch {
     useSettings.setState((state) => ({ failedSaves: state.failedSaves + 1 }));
   }
