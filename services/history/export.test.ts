@@ -35,6 +35,13 @@ test('CSV has the columns, whole results and no formulas', async () => {
   ]);
 });
 
+test('a tag is marked as text wherever it stands in its cell', async () => {
+  const id = await add('1');
+  for (const name of ['1st', '=1+1', '@x', 'exam']) await addTag(id, name, COLOR);
+  const [, row] = Papa.parse(await exported('csv')).data;
+  expect(row[4]).toBe("1st;'=1+1;'@x;exam");
+});
+
 test.each([
   ['=1+1', true],
   ['+5', true],

@@ -16,6 +16,11 @@ const DATE = /^\d{1,4}(?: ?[-/:] ?\d{1,4}){1,2}$/;
 const KEPT_AS_TEXT = new RegExp(`${FORMULA.source}|${DATE.source}`);
 
 const tagNames = ({ tags }: WholeEntry): string[] => tags.map(({ name }) => name);
+/** Where ";" parts cells, as in an Italian spreadsheet, each tag can start a cell of its own. */
+const tagsCell = (entry: WholeEntry): string =>
+  tagNames(entry)
+    .map((name) => (FORMULA.test(name) ? `'${name}` : name))
+    .join(';');
 const csvLines = (rows: unknown[][]): string =>
   `${Papa.unparse(rows, { escapeFormulae: KEPT_AS_TEXT })}\r\n`;
 
@@ -28,7 +33,7 @@ async function* csv(): AsyncGenerator<string> {
         entry.createdAt,
         entry.expression,
         entry.resultDecimal,
-        tagNames(entry).join(';'),
+        tagsCell(entry),
         entry.starred,
       ]),
     );
