@@ -1,6 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
 import { writeHistory } from './database';
+import { savesEnded } from './save';
 import { tagKey } from './schema';
 
 export type TagProblem = 'length' | 'separator';
@@ -56,9 +57,10 @@ export function removeTag(id: string, name: string): Promise<void> {
   });
 }
 
-/** Deletes every entry and tag. */
-export function clearHistory(): Promise<void> {
-  return writeHistory((database) => database.execAsync('DELETE FROM entries; DELETE FROM tags'));
+/** Deletes every entry and tag, also an entry whose digits are still being fetched. */
+export async function clearHistory(): Promise<void> {
+  await savesEnded();
+  await writeHistory((database) => database.execAsync('DELETE FROM entries; DELETE FROM tags'));
 }
 
 /** An entry's rows in each table, parents first. */

@@ -4,7 +4,14 @@ import { startJob } from '@/services/engine';
 import { pauseEngine } from '@/services/engine/transport/in-process';
 
 import { readHistory, writeHistory } from './database';
-import { loadEntry, onHistoryChange, onSaveFailure, saveText, saveValue } from './index';
+import {
+  clearHistory,
+  loadEntry,
+  onHistoryChange,
+  onSaveFailure,
+  saveText,
+  saveValue,
+} from './index';
 import { MIGRATIONS, tagKey } from './schema';
 
 const CALC = { kind: 'calc', durationMs: 1.4, places: 10 };
@@ -27,7 +34,7 @@ async function saved(text, more) {
   return (await entries()).at(-1);
 }
 
-beforeEach(() => writeHistory((database) => database.execAsync('DELETE FROM entries')));
+beforeEach(clearHistory);
 
 test.each([
   ['-2+3-13', 'integer', '-12', 2],
@@ -83,6 +90,12 @@ test('a small result saved after a large one comes after it', async () => {
     (2n ** 100000n).toString(),
     '2',
   ]);
+});
+
+test('a result that is still being saved does not outlive a clear', async () => {
+  const value = await valueOf('2^100000');
+  await Promise.all([saveValue(value, CALC), clearHistory()]);
+  expect(await entries()).toEqual([]);
 });
 
 test("a tool's text is stored as it is, with no recipe", async () => {

@@ -20,6 +20,9 @@ const failures = createSignal<SaveFailure>();
 /** Calls a listener for each entry that could not be saved. */
 export const onSaveFailure = failures.subscribe;
 
+/** Resolves once every entry handed over so far is saved or has failed. */
+export const savesEnded = (): Promise<void> => enqueue(async () => {});
+
 function save(prepare: () => Promise<Omit<NewEntry, 'createdAt'>>): Promise<void> {
   const createdAt = new Date().toISOString();
   return enqueue(async () => insertEntry({ ...(await prepare()), createdAt })).catch((error) =>
