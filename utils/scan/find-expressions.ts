@@ -1,6 +1,7 @@
 import type { Locale } from '@/types/value';
 import { CalcError } from '@/utils/errors';
 import { parse } from '@/utils/expression';
+import { foldCharacters } from '@/utils/expression/characters';
 
 import { tidy } from './tidy';
 
@@ -13,7 +14,9 @@ export interface ScannedExpression {
 
 const ENDS_OPEN = /[-−+*×÷/^(]$/;
 /** Not a minus, which may as well start an expression of its own. */
-const STARTS_OPEN = /^[+*×÷/^)]/;
+const STARTS_OPEN = /^[+*×÷/^)]|^x ?\d[\d., ]*$/i;
+/** What numbers an exercise: `1)`, `1. `, `a)`, `(a)` or `a.`. */
+const LABEL = /^(?:\d{1,2}(?:\)|\. )|\(?[a-z]\)|[a-z]\.) ?/i;
 const ARITHMETIC = /[\d)] ?[-−+*×÷/^] ?[\d(]/;
 
 /** Joins a line to the one before only across an operator, so two numbers never become one. */
@@ -38,6 +41,11 @@ function isValid(text: string, locale: Locale): boolean {
   }
 }
 
+function mend(read: string, locale: Locale): string {
+  const text = tidy(read);
+  return isValid(text, locale) ? text : text.replace(LABEL, '');
+}
+
 /** 2 for a calculation, 1 for arithmetic that needs mending by hand or a bare number, 0 for prose. */
 function rankOf(text: string, locale: Locale): number {
   if (!/\d/.test(text)) return 0;
@@ -48,9 +56,9 @@ function rankOf(text: string, locale: Locale): number {
 
 /** The lines of a photo that hold an expression: valid calculations first, then in page order. */
 export function findExpressions(lines: string[], locale: Locale): ScannedExpression[] {
-  const reads = new Set(joinContinued(lines.map((line) => line.trim()).filter(Boolean)));
-  return [...reads]
-    .map((read) => ({ read, text: tidy(read) }))
+  const plain = lines.map((line) => foldCharacters(line).trim()).filter(Boolean);
+  return [...new Set(joinContinued(plain))]
+    .map((read) => ({ read, text: mend(read, locale) }))
     .map((expression) => ({ expression, rank: rankOf(expression.text, locale) }))
     .filter(({ rank }) => rank > 0)
     .sort((a, b) => b.rank - a.rank)

@@ -1,7 +1,6 @@
 /**
- * Mends the usual misreads of a photographed line. A line that already has a value
- * keeps it. `l` and `I` are left alone:
- * they are as often a misread `!` or `/` as a `1`.
+ * Mends the usual misreads of a photographed line. A line that already has a value keeps it. `l` and
+ * `I` are left alone: they are as often a misread `!` or `/` as a `1`.
  */
 
 /** A hexadecimal literal, any of whose zeros may have been read as the letter, or an octal one. */
@@ -10,8 +9,8 @@ const PREFIXED = /[0o]x[\da-fo]+|0o[0-7]+(?![\do]|[.,]\d)/iy;
 const NUMERAL = /\.?[\do]+(?:[.,_'][\do]+| [\do]{3})*/iy;
 const WORD = /[a-z]+/iy;
 
-/** Not before a sign: `2x+1` is algebra. */
-const TIMES = /x(?= ?(?:[\d(√π]|o[\d.,x]))/iy;
+/** Before a sign only as in `3 x -4`, since `2x-1` and `2x - 1` are algebra. */
+const TIMES = /x(?= ?(?:[\d(√π]|o[\d.,x])| [-−]\d)/iy;
 /** A caret is read as quotation marks. */
 const CARET = /([\d)] ?)["“”](?= ?[\d(])/g;
 /** What exercises leave after "=" for the answer. */
