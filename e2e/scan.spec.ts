@@ -34,12 +34,9 @@ async function holdUp(page: Page, ...lines: string[]) {
   await paper.close();
 }
 
-async function capture(page: Page) {
-  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
-  await page.getByTestId('capture').click();
-}
+const capture = (page: Page) => page.getByTestId('capture').click();
 
-test('check 10: with the camera denied, Scan explains and says how to allow it', async ({
+test('acceptance 10: with the camera denied, Scan explains and says how to allow it', async ({
   page,
   context,
 }) => {
@@ -96,6 +93,33 @@ test('a printed expression is read, edited and used, with no request to another 
   await expect
     .poll(() => page.workers().filter((worker) => worker.url().includes('/ocr/')))
     .toEqual([]);
+});
+
+test('leaving while the camera starts turns it off', async ({ page }) => {
+  await holdUp(page);
+  await openApp(page);
+  const camera = await page.evaluateHandle(async () => {
+    const stream = await navigator.mediaDevices.getUserMedia({ video: true });
+    const slow = { stream, start: () => {} };
+    navigator.mediaDevices.getUserMedia = () =>
+      new Promise((resolve) => (slow.start = () => resolve(stream)));
+    return slow;
+  });
+  await page.getByTestId('open-scan').click();
+  await expect(page.getByTestId('capture')).toBeDisabled();
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('capture')).toHaveCount(0);
+  await camera.evaluate(({ start }) => start());
+  await expect.poll(() => camera.evaluate(({ stream }) => stream.active)).toBe(false);
+});
+
+test('a camera that is allowed but busy is reported', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('In use', 'NotReadableError'));
+  });
+  await openApp(page, '/scan');
+  await expect(page.getByRole('heading', { name: 'No camera available' })).toBeVisible();
 });
 
 test('a blank page offers a retry, and a page of exercises offers each line', async ({ page }) => {

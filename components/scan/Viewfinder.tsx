@@ -1,16 +1,17 @@
-import { CameraView } from 'expo-camera';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { size, space } from '@/components/theme';
 import { Button, Column, Frame, JobStatus, Text } from '@/components/ui';
+import type { LiveCamera } from '@/services/device/camera-types';
 import { useTranslation } from '@/services/i18n';
 
+import { CameraPreview } from './CameraPreview';
 import { ScanPage } from './ScanPage';
 
 interface ViewfinderProps {
   reading: boolean;
-  onCapture: (camera: CameraView) => void;
+  onCapture: (camera: LiveCamera) => void;
   onCancel: () => void;
   onError: () => void;
 }
@@ -27,19 +28,13 @@ export function Viewfinder({
 }: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const camera = useRef<CameraView>(null);
-  const [ready, setReady] = useState(false);
+  const [camera, setCamera] = useState<LiveCamera>();
   const landscape = width > height;
   return (
     <ScanPage scroll={false}>
       <View style={[styles.page, landscape && styles.sideBySide]}>
         <Frame accessible role="img" aria-label={t('scan.preview')} style={styles.preview}>
-          <CameraView
-            ref={camera}
-            style={styles.fill}
-            onCameraReady={() => setReady(true)}
-            onMountError={onError}
-          />
+          <CameraPreview onReady={setCamera} onError={onError} />
         </Frame>
         <Column $gap="md" style={landscape && styles.sidePanel}>
           <Text variant="small" tone="muted" align="center">
@@ -54,8 +49,8 @@ export function Viewfinder({
                 icon="camera-outline"
                 label={t('scan.capture')}
                 testID="capture"
-                disabled={!ready}
-                onPress={() => camera.current && onCapture(camera.current)}
+                disabled={!camera}
+                onPress={() => camera && onCapture(camera)}
                 style={styles.shutter}
               />
             )}
@@ -67,7 +62,6 @@ export function Viewfinder({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   page: { flex: 1, gap: space.lg, padding: space.lg },
   sideBySide: { flexDirection: 'row' },
   preview: { flex: 1, minHeight: size.key, overflow: 'hidden' },

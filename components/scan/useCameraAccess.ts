@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { isCameraAllowed, requestCamera } from '@/services/device/camera';
-import type { CameraAccess } from '@/services/device/camera-access';
+import type { CameraAccess } from '@/services/device/camera-types';
 
 interface CameraAccessState {
   access: CameraAccess | 'asking';

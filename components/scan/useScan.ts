@@ -1,6 +1,6 @@
-import type { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 
+import type { LiveCamera } from '@/services/device/camera-types';
 import { openTextReader } from '@/services/device/ocr';
 import { deletePhoto } from '@/services/device/photos';
 import type { TextReader } from '@/services/device/text-reader';
@@ -13,13 +13,13 @@ type Step =
 
 interface Scan {
   step: Step;
-  capture: (camera: CameraView) => void;
+  capture: (camera: LiveCamera) => void;
   /** Goes back to the preview, and drops the result of a photo that is still being read. */
   restart: () => void;
 }
 
-async function photograph(camera: CameraView, reader: TextReader): Promise<Step> {
-  const { uri } = await camera.takePictureAsync({ quality: 0.9, shutterSound: false });
+async function photograph(camera: LiveCamera, reader: TextReader): Promise<Step> {
+  const uri = await camera.takePhoto();
   try {
     const expressions = findExpressions(await reader.readLines(uri), currentLocale());
     return expressions.length > 0 ? { name: 'found', expressions } : { name: 'nothing' };
@@ -39,7 +39,7 @@ export function useScan(): Scan {
     return opened.close;
   }, []);
 
-  function capture(camera: CameraView): void {
+  function capture(camera: LiveCamera): void {
     if (!reader.current) return;
     const reading: Step = { name: 'reading' };
     setStep(reading);

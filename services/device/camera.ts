@@ -1,7 +1,7 @@
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 
-import type { CameraAccess } from './camera-access';
+import type { CameraAccess } from './camera-types';
 
 /** Prompts the user, unless they have already decided. */
 export async function requestCamera(): Promise<CameraAccess> {

@@ -1,6 +1,6 @@
 import { Camera, CameraView, PermissionStatus } from 'expo-camera';
 
-import type { CameraAccess } from './camera-access';
+import type { CameraAccess } from './camera-types';
 
 export async function requestCamera(): Promise<CameraAccess> {
   // Browsers keep the camera from pages that are not served over HTTPS.

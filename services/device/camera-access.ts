@@ -1,1 +1,0 @@
-export type CameraAccess = 'granted' | 'denied' | 'unavailable';
