@@ -49,9 +49,11 @@ function DimensionLine({ label, colors }: { label: string; colors: Colors }): Re
 
 export function AndroidWidget({
   layout: { expression, result, note, spoken },
+  width,
   scheme,
 }: {
   layout: WidgetLayout;
+  width: number;
   scheme: keyof typeof palettes;
 }): ReactElement {
   const colors = palettes[scheme] as Colors;
@@ -63,7 +65,7 @@ export function AndroidWidget({
       clickActionData={{ uri: createURL('/') }}
       accessibilityLabel={spoken}
       style={{
-        width: 'match_parent',
+        width,
         height: 'match_parent',
         justifyContent: 'center',
         alignItems: empty ? 'center' : 'flex-start',

@@ -1,5 +1,5 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { AppRegistry, NativeModules } from 'react-native';
+import { AppRegistry, Dimensions, NativeModules } from 'react-native';
 
 import { palettes } from '@/components/theme/tokens';
 import { clearHistory, deleteEntry, listEntries, saveText } from '@/services/history';
@@ -18,7 +18,13 @@ jest.mock('./platform', () => {
 jest.mock('expo-linking', () => ({ createURL: (path) => `apcalc://${path}` }));
 
 const { getWidgetInfo, drawWidgetById } = NativeModules.AndroidWidget;
-const INFO = { widgetName: 'LatestCalculation', widgetId: 7, width: 360, height: 170 };
+const INFO = {
+  widgetName: 'LatestCalculation',
+  widgetId: 7,
+  width: 360,
+  height: 170,
+  screenInfo: { screenWidthDp: 400, screenHeightDp: 800 },
+};
 
 const textsOf = ({ props, children }) => [props.text ?? [], children.map(textsOf)].flat(2);
 const shows = (...texts) =>
@@ -46,6 +52,20 @@ test('it follows a save, a delete, an undo, a clear and the language', async () 
   await shows('No calculation yet');
   await act(() => updateSettings({ language: 'it' }));
   await shows(expect.stringMatching(/^Ancora nessun\scalcolo$/));
+});
+
+test('drawn while the phone is sideways, it still fits an upright home screen', async () => {
+  await save('x', '1'.repeat(40));
+  const screenInfo = { screenWidthDp: 800, screenHeightDp: 400 };
+  getWidgetInfo.mockResolvedValueOnce([{ ...INFO, width: 640, height: 110, screenInfo }]);
+  const drawn = () => drawWidgetById.mock.lastCall[0].light;
+  renderHook(useWidget);
+  await waitFor(() => expect(drawn().props.width).toBe(320));
+  const { text, fontSize } = drawn().children[1].props;
+  expect(text.split('\n')[0].length * fontSize * 0.6).toBeLessThan(320);
+
+  act(() => Dimensions.set({ window: Dimensions.get('window') }));
+  await waitFor(() => expect(drawn().props.width).toBe(360));
 });
 
 test('with no screen open, the task draws both themes in the stored language', async () => {

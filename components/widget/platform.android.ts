@@ -14,11 +14,20 @@ import { layOut } from './layout';
 import { WIDGET_NAME } from './name';
 import { readSnapshot } from './snapshot';
 
+/**
+ * While the app is held sideways, Android reports the width that the widget has on a sideways home
+ * screen. An upright one would crop that picture, and a number with it.
+ */
+function uprightWidth({ width, screenInfo }: WidgetInfo): number {
+  return Math.floor(width * Math.min(1, screenInfo.screenHeightDp / screenInfo.screenWidthDp));
+}
+
 async function draw(info: WidgetInfo, style: NumberStyle): Promise<WidgetRepresentation> {
-  const layout = layOut(await readSnapshot(style), info.width, info.height);
+  const width = uprightWidth(info);
+  const layout = layOut(await readSnapshot(style), width, info.height);
   return {
-    light: createElement(AndroidWidget, { layout, scheme: 'light' }),
-    dark: createElement(AndroidWidget, { layout, scheme: 'dark' }),
+    light: createElement(AndroidWidget, { layout, width, scheme: 'light' }),
+    dark: createElement(AndroidWidget, { layout, width, scheme: 'dark' }),
   };
 }
 
