@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { calculate, expectListed, expectSaved, expectShown, field } from './calculator-support';
 import { addTag, exported, openHistory, row } from './history-support';
 import { expect, expectAccessible, openApp, test } from './support';
+import { storedText } from './support/storage';
 
 const readCsv = (text: string) =>
   Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true });
@@ -153,7 +154,33 @@ test("a tool's result opens whole, as text", async ({ page }) => {
   await expectAccessible(page);
   await page.keyboard.press('Escape');
   const [entry] = JSON.parse(await exported(page, 'json'));
-  expect(entry).toMatchObject({ kind: 'finance', resultDecimal: shown });
+  expect(entry).toMatchObject({ kind: 'finance', resultDecimal: shown?.replaceAll('\n', '; ') });
+  expect(shown?.split('\n')).toHaveLength(2);
+});
+
+test('a dialog does not stay over the Calculator after going back', async ({ page }) => {
+  await openHistory(page, ['1']);
+  await page.getByTestId('history-export').click();
+  await expect(page.getByTestId('export-csv')).toBeVisible();
+  await page.goBack();
+  await calculate(page, '2');
+  await expectShown(page, 'Result', '2');
+});
+
+test("what is deleted or cleared is gone from the browser's files", async ({ page }) => {
+  const texts = ['31415926535', (3n ** 200000n).toString().slice(50_000, 50_030)];
+  const stored = async () => {
+    const files = await storedText(page);
+    return texts.map((text) => files.includes(text));
+  };
+  await openHistory(page, ['31415926535', '3^200000']);
+  expect(await stored()).toEqual([true, true]);
+  await swipe(page, row(page, 0), 200);
+  await expectListed(page, ['31415926535']);
+  expect(await stored()).toEqual([true, false]);
+  for (const id of ['tab-settings', 'clear-history', 'confirm']) await page.getByTestId(id).click();
+  await expect(page.getByTestId('notification')).toHaveText('History cleared');
+  expect(await stored()).toEqual([false, false]);
 });
 
 test('a result stored in part is marked everywhere, and reopens whole', async ({ page }) => {

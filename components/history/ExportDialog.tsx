@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Dialog, Notice, Text } from '@/components/ui';
+import { Button, Dialog, Notice, Row, Text } from '@/components/ui';
 import { shareFile } from '@/services/device/share';
 import { exportHistory, type ExportFormat } from '@/services/history';
 import { useTranslation } from '@/services/i18n';
@@ -25,15 +25,17 @@ export function ExportDialog({ onClose }: { onClose: () => void }): ReactElement
       actions={
         <>
           <Button label={t('common.close')} onPress={onClose} />
-          {FORMATS.map((format) => (
-            <Button
-              key={format}
-              label={format.toUpperCase()}
-              testID={`export-${format}`}
-              disabled={state === 'working'}
-              onPress={() => share(format)}
-            />
-          ))}
+          <Row $gap="sm">
+            {FORMATS.map((format) => (
+              <Button
+                key={format}
+                label={format.toUpperCase()}
+                testID={`export-${format}`}
+                disabled={state === 'working'}
+                onPress={() => share(format)}
+              />
+            ))}
+          </Row>
         </>
       }
     >

@@ -26,7 +26,7 @@ export function Filters({ filter, tags, onChange }: FiltersProps): ReactElement 
       <TextField
         hideLabel
         label={t('history.search')}
-        placeholder={t('history.search')}
+        placeholder={t('history.searchShort')}
         testID="history-search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -20,6 +20,7 @@ import { isFiltering, useHistoryList } from './useHistoryList';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
+  const focused = useIsFocused();
   const numberStyle = useNumberStyle();
   const list = useHistoryList();
   const { rows, inside, tags } = list;
@@ -104,9 +105,13 @@ export function HistoryScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
-      {exporting && <ExportDialog onClose={() => setExporting(false)} />}
-      {tagging && <TagDialog row={tagging} tags={tags} onClose={() => setTagging(undefined)} />}
-      {viewed && <StoredText entry={viewed} onClose={() => setViewed(undefined)} />}
+      {focused && (
+        <>
+          {exporting && <ExportDialog onClose={() => setExporting(false)} />}
+          {tagging && <TagDialog row={tagging} tags={tags} onClose={() => setTagging(undefined)} />}
+          {viewed && <StoredText entry={viewed} onClose={() => setViewed(undefined)} />}
+        </>
+      )}
     </Screen>
   );
 }

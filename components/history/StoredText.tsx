@@ -12,6 +12,12 @@ const PART = /[^]{1,2000}(?:\n|$)|[^]{1,2000}/g;
 const partsOf = (text: string): string[] =>
   (text.match(PART) ?? []).map((part) => part.replace(/\n$/, ''));
 
+/** A matrix's rows and a loan's figures are saved on one line. */
+function inLines({ kind, resultDecimal }: HistoryEntry): string {
+  if (kind === 'matrix') return resultDecimal.replaceAll('], [', '],\n [');
+  return kind === 'finance' ? resultDecimal.replaceAll('; ', '\n') : resultDecimal;
+}
+
 /** A tool's result that the Calculator cannot reopen, shown whole. */
 export function StoredText({
   entry,
@@ -24,10 +30,7 @@ export function StoredText({
   const title = t(`history.kind.${entry.kind}`);
   const [parts, firstOfResult] = useMemo(() => {
     const question = partsOf(entry.expression);
-    const { kind, resultDecimal } = entry;
-    // A matrix is saved on one line, as [[1, 2], [3, 4]].
-    const result = kind === 'matrix' ? resultDecimal.replaceAll('], [', '],\n [') : resultDecimal;
-    return [question.concat(partsOf(result)), question.length];
+    return [question.concat(partsOf(inLines(entry))), question.length];
   }, [entry]);
   return (
     <Overlay label={title} onClose={onClose}>

@@ -32,7 +32,7 @@ export function Review({ expressions, onRescan }: ReviewProps): ReactElement {
   }
 
   const footer = (
-    <Row $gap="sm" $wrap>
+    <Row $gap="sm" $wrap style={styles.footer}>
       <Button label={t('scan.rescan')} testID="rescan" onPress={onRescan} style={styles.grow} />
       <Button
         variant="primary"
@@ -90,4 +90,7 @@ export function Review({ expressions, onRescan }: ReviewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({
+  footer: { alignItems: 'stretch' },
+  grow: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button, ConfirmDialog, notify } from '@/components/ui';
@@ -6,6 +7,7 @@ import { useTranslation } from '@/services/i18n';
 
 export function ClearHistory(): ReactElement {
   const { t } = useTranslation();
+  const focused = useIsFocused();
   const [asking, setAsking] = useState(false);
 
   function clear(): void {
@@ -27,7 +29,7 @@ export function ClearHistory(): ReactElement {
       />
       <ConfirmDialog
         destructive
-        visible={asking}
+        visible={asking && focused}
         title={t('settings.clear.title')}
         message={t('settings.clear.message')}
         confirmLabel={t('settings.clear.confirm')}

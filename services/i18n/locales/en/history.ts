@@ -1,5 +1,6 @@
 export const history = {
   search: 'Search history',
+  searchShort: 'Search',
   clearSearch: 'Clear the search',
   inside: 'Found inside long entries',
   searching: 'Searching inside long entries…',

@@ -3,6 +3,7 @@ import type { history as english } from '../en/history';
 
 export const history: Translation<typeof english> = {
   search: 'Cerca nella cronologia',
+  searchShort: 'Cerca',
   clearSearch: 'Cancella la ricerca',
   inside: 'Trovato nelle voci lunghe',
   searching: 'Ricerca nelle voci lunghe…',

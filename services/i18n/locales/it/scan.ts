@@ -16,7 +16,7 @@ export const scan: typeof english = {
   beforeTidying: 'Prima delle correzioni',
   lines: 'Righe nella foto',
   use: 'Usa',
-  useSpoken: 'Usa nella calcolatrice',
+  useSpoken: 'Usa nella Calcolatrice',
   rescan: 'Nuova foto',
   nothing: {
     title: 'Nessuna espressione trovata',
@@ -25,7 +25,7 @@ export const scan: typeof english = {
   },
   failed: {
     title: 'Impossibile leggere la foto',
-    message: 'Riprova, oppure digita l’espressione nella calcolatrice.',
+    message: 'Riprova, oppure digita l’espressione nella Calcolatrice.',
   },
   denied: {
     title: 'Accesso alla fotocamera disattivato',
