@@ -20,9 +20,9 @@ interface EntryRowProps {
   onAddTag: (row: HistoryRow) => void;
 }
 
-/** Keeps "=" with its number, and lets a product break between its factors. */
+/** Keeps "=" with its number, and lets a product or a long fraction break between numbers. */
 const withLineBreaks = (text: string): string =>
-  text.replace(/([=≈]) /g, '$1\u00A0').replaceAll('·', '·\u200B');
+  text.replace(/([=≈]) /g, '$1\u00A0').replace(/·|\/(?=[\d.,]{4})/g, '$&\u200B');
 
 export const EntryRow = memo(function EntryRow({
   row,

@@ -20,6 +20,7 @@ const LONGEST_NUMBER = 20;
 const LONGEST_TEXT = 120;
 const PLACES_BESIDE_FRACTION = 10;
 const SPOKEN_START = 10;
+const TINY = /^-?0\.(?:0{8}|0*$)/;
 
 export function expressionText(
   { expressionPreview, form }: HistoryRow,
@@ -29,10 +30,20 @@ export function expressionText(
   return form === 'text' ? text : localizeExpression(text, locale);
 }
 
-const decimalOf = (row: HistoryRow): DecimalForm | undefined =>
-  row.form === 'integer'
-    ? { preview: row.resultPreview, wholeDigits: row.digitCount, rounded: false }
-    : row.decimal;
+export const isShortFraction = ({ form, resultPreview }: HistoryRow): boolean =>
+  form === 'fraction' && resultPreview.length <= LONGEST_NUMBER;
+
+/** None for a tiny fraction, whose terms say more than a run of zeros. */
+function decimalOf({
+  form,
+  resultPreview,
+  digitCount,
+  decimal,
+}: HistoryRow): DecimalForm | undefined {
+  if (form === 'integer')
+    return { preview: resultPreview, wholeDigits: digitCount, rounded: false };
+  return form === 'fraction' && decimal && TINY.test(decimal.preview) ? undefined : decimal;
+}
 
 /** At most `longest` digits. It is cut before its point only if more than that many stand there. */
 function decimalText(decimal: DecimalForm, style: NumberStyle, longest: number): string {
@@ -47,9 +58,6 @@ function decimalText(decimal: DecimalForm, style: NumberStyle, longest: number):
   const head = whole.slice(0, longest - 2);
   return (sign && MINUS) + formatDigits(head, style, decimal.wholeDigits - head.length) + ELLIPSIS;
 }
-
-export const isShortFraction = ({ form, resultPreview }: HistoryRow): boolean =>
-  form === 'fraction' && resultPreview.length <= LONGEST_NUMBER;
 
 /** A cut fraction keeps its bar, or its numerator would pass for the result. */
 function fractionText(row: HistoryRow, style: NumberStyle): string {
