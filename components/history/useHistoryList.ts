@@ -32,6 +32,13 @@ export interface HistoryList extends Listing {
 const FIRST_ROWS = 50;
 const NOTHING: Listing = { state: 'opening', source: {}, rows: [], inside: [], tags: [] };
 
+/** An unchanged row keeps its identity, so that a save or a star redraws one row and not all. */
+function reusing(last: HistoryRow[], rows: HistoryRow[]): HistoryRow[] {
+  const state = ({ id, starred, tags }: HistoryRow): string => JSON.stringify([id, starred, tags]);
+  const known = new Map(last.map((row) => [state(row), row]));
+  return rows.map((row) => known.get(state(row)) ?? row);
+}
+
 /** The filtered rows, kept up to date while the screen is in view. */
 export function useHistoryList(): HistoryList {
   const focused = useIsFocused();
@@ -48,16 +55,16 @@ export function useHistoryList(): HistoryList {
       const filter = { ...source, locale };
       const [rows, tags] = await Promise.all([listEntries(filter, limit), listTags()]);
       if (signal.aborted) return;
-      function onLong(): void {
+      function show(state: Listing['state'], found?: HistoryRow[]): void {
         if (signal.aborted) return;
-        // After an edit, the same search's earlier finds stay in view until it ends.
         setListing((last) => {
-          const inside = last.source === source ? last.inside : [];
-          return { state: 'searching', source, rows, inside, tags };
+          // After an edit, the same search's earlier finds stay in view until it ends.
+          const inside = found ?? (last.source === source ? last.inside : []);
+          return { state, source, rows: reusing(last.rows, rows), inside, tags };
         });
       }
-      const inside = rows.length < limit ? await findInside(filter, { signal, onLong }) : [];
-      if (!signal.aborted) setListing({ state: 'ready', source, rows, inside, tags });
+      const onLong = (): void => show('searching');
+      show('ready', rows.length < limit ? await findInside(filter, { signal, onLong }) : []);
     }
 
     function refresh(): void {
