@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { BLACK, inkOn, mix, readableOn, WHITE } from './color';
-import { fonts, MONO_ADVANCE, palettes, size, space, typeScale, type TextVariant } from './tokens';
+import { fonts, MONO_ADVANCE, palettes, typeScale, type TextVariant } from './tokens';
 
 export type Scheme = keyof typeof palettes;
 
@@ -25,8 +25,6 @@ export interface TypeStyle {
 export interface Theme {
   scheme: Scheme;
   colors: Colors;
-  space: typeof space;
-  size: typeof size;
   type: Record<TextVariant, TypeStyle>;
   /** How much the user has enlarged text. Text follows by itself; boxes sized to fit it use this. */
   fontScale: number;
@@ -66,8 +64,6 @@ export function createTheme(scheme: Scheme, accent: string, fontScale = 1): Them
       accentPressed: mix(accent, onAccent === BLACK ? WHITE : BLACK, 0.35),
       accentInk: readableOn(accent, [palette.background, palette.surface, palette.raised]),
     },
-    space,
-    size,
     type: Object.fromEntries(
       variants.map((variant) => [variant, typeStyle(variant, magnification)]),
     ) as Theme['type'],

@@ -20,8 +20,6 @@ export interface PageProps {
   leading?: ReactNode;
   /** Icon buttons or a badge at the end of the header. */
   actions?: ReactNode;
-  /** Stays in view under the header. */
-  banner?: ReactNode;
   /** Stays in view at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** Off, the children fill the page with no padding, and scroll what they need to. */
@@ -41,7 +39,6 @@ export function Page({
   hideHeader,
   leading,
   actions,
-  banner,
   footer,
   scroll = true,
   scrollRef,
@@ -91,7 +88,6 @@ export function Page({
             </View>
           </View>
         )}
-        {banner && <View style={column}>{banner}</View>}
         {scroll ? (
           <ScrollView
             ref={scrollRef}

@@ -22,7 +22,7 @@ export type Writer = (width: number) => string;
 /** Breaking at a group can leave this much of a line empty. */
 const RAGGED = 4;
 
-export function signOf(summary: ValueSummary): string {
+function signOf(summary: ValueSummary): string {
   return summary.negative ? MINUS : '';
 }
 
