@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 
 import kernels from '@/build/kernels.wasm';
 import { failureOf } from '@/services/engine/jobs/run-job';
+import { warmUp } from '@/services/engine/jobs/warm-up';
 import type { Base } from '@/types/value';
 import { evaluate, isExact, parse, rawText, type Value } from '@/utils/expression';
 import { installKernels, workingInBase } from '@/utils/integer';
@@ -53,6 +54,7 @@ function answer(line: string): object {
 }
 
 installKernels(kernels);
+warmUp(random);
 createInterface({ input: process.stdin, crlfDelay: Infinity }).on('line', (line) => {
   if (line.trim() !== '') console.log(JSON.stringify(workingInBase(base, () => answer(line))));
 });

@@ -3,6 +3,7 @@ import kernels from '@/build/kernels.wasm';
 import { installKernels } from '@/utils/integer';
 
 import { ValueCache } from '../jobs/value-cache';
+import { warmUp } from '../jobs/warm-up';
 import { createPacker, createUnpacker, type Packed } from '../long-texts';
 import type { CancelUrls, FromWorker, ToWorker } from './protocol';
 import { serveJob } from './serve-job';
@@ -33,15 +34,6 @@ function loads(url: string): boolean {
 /** A busy worker reads no messages, but it can see that a blob URL was revoked. */
 const isRevoked = ({ live, control }: CancelUrls): boolean => !loads(live) && loads(control);
 
-/** Browsers optimize only code that has already run hot. The result is thrown away. */
-function warmUp(): void {
-  const input = { text: '70000!+3^70000', locale: 'en', angle: 'deg', places: 1 } as const;
-  serveJob(
-    { id: 0, lane: 'calculator', type: 'evaluate', input },
-    { cache: new ValueCache(), post: () => {}, random, isCancelled: () => false },
-  );
-}
-
 try {
   installKernels(kernels);
 } catch {
@@ -50,7 +42,7 @@ try {
 
 self.onmessage = ({ data }) => {
   const message = unpack(data);
-  if (message.kind === 'warmUp') return warmUp();
+  if (message.kind === 'warmUp') return warmUp(random);
   const { job, cancelUrls } = message;
   serveJob(job, {
     cache,
