@@ -11,7 +11,7 @@ async function compute(page: Page, fields: Record<string, string>) {
 
 const lastRow = (page: Page) => page.getByRole('row').last().getByRole('cell');
 
-test('10,000 at 6% over 12 months pays 860.66 and ends at 0.00', async ({ page }) => {
+test('acceptance 7: a loan pays 860.66 and ends at 0.00', async ({ page }) => {
   await openApp(page, '/tools');
   await page.getByTestId('tool-finance').click();
   await page.getByTestId('finance-tab-loan').click();

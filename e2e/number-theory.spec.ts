@@ -8,9 +8,7 @@ async function run(page: Page, action: string, n?: string) {
   await page.getByTestId('number-theory-run').click();
 }
 
-test('1001 is 7·11·13 with totient 720, 561 is composite, and each is saved once', async ({
-  page,
-}) => {
+test('acceptance 4 and 5: factors, totient and Miller-Rabin, each saved once', async ({ page }) => {
   await openApp(page, '/tools');
   await page.getByTestId('tool-numberTheory').click();
   await run(page, 'factorize', '1001');

@@ -1,9 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge, typed, useCompute } from '@/components/engine';
-import { JobResult } from '@/components/engine/JobResult';
-import { NumberField } from '@/components/number';
+import { ConfirmLarge, JobResult, typed, useCompute } from '@/components/engine';
+import { NumberField, useFieldTexts } from '@/components/number';
 import { Button, EmptyState, ExampleChips, Notice, Screen } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { useTranslation } from '@/services/i18n';
@@ -18,12 +17,12 @@ export function CollatzScreen(): ReactElement {
   const { t } = useTranslation();
   const maximum = useSettings((settings) => settings.maxDigits);
   const job = useCompute('collatz');
-  const [text, setText] = useState('');
+  const [{ text }, edit] = useFieldTexts({ text: '' });
   const scroll = useRef<ScrollView>(null);
   const { output, failure, ms = 0 } = job;
 
   async function run(start: string, maxDigits?: number): Promise<void> {
-    setText(start);
+    edit({ text: start });
     const outcome = await job.start({ start: typed(start), maxDigits });
     if (outcome.state !== 'done') return;
     const { reachedOne, steps } = outcome.output;
@@ -40,7 +39,7 @@ export function CollatzScreen(): ReactElement {
         returnKeyType="go"
         testID="collatz-start"
         onChangeText={(next) => {
-          setText(next);
+          edit({ text: next });
           job.reset();
         }}
         onSubmitEditing={() => void run(text, maximum)}

@@ -8,7 +8,7 @@ import { Column, IconButton, Row, Select } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import { useLocale } from '@/services/settings';
 import type { RateTable } from '@/types/converter';
-import { translateQuantity } from '@/utils/expression/amounts';
+import { translateQuantity } from '@/utils/expression';
 
 import { ConversionResult } from './ConversionResult';
 import type { Choice, Draft } from './draft';

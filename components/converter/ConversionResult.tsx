@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { MainFigure } from '@/components/finance/MainFigure';
-import { useNumberStyle } from '@/components/number';
+import { MainFigure, useNumberStyle } from '@/components/number';
 import { Button, Column, Rule, Sheet, Text } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { onSaveFailure, saveText } from '@/services/history';

@@ -1,9 +1,8 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { ScrollView, TextInput } from 'react-native';
 
-import { TimeTaken, typed, useCompute, useJob } from '@/components/engine';
-import { JobResult } from '@/components/engine/JobResult';
-import { NumberField } from '@/components/number';
+import { JobResult, TimeTaken, typed, useCompute, useJob } from '@/components/engine';
+import { NumberField, useFieldTexts } from '@/components/number';
 import { Steps } from '@/components/steps';
 import { Button, Chip, Column, Row, Rule, Screen, Sheet, Text } from '@/components/ui';
 import { announce } from '@/services/device/announce';
@@ -23,7 +22,7 @@ export function DiffieHellmanScreen(): ReactElement {
   const { t } = useTranslation();
   const job = useCompute('diffieHellman');
   const generator = useJob('safePrimeGroup');
-  const [texts, setTexts] = useState(BLANK);
+  const [texts, setTexts] = useFieldTexts(BLANK);
   const scroll = useRef<ScrollView>(null);
   const inputs = useRef<Partial<Record<string, TextInput | null>>>({});
   const { output, failure, ms = 0 } = job;
@@ -37,7 +36,7 @@ export function DiffieHellmanScreen(): ReactElement {
     job.reset();
     // A search that ended later would overwrite what was typed.
     if ('p' in change || 'g' in change) generator.reset();
-    setTexts((before) => ({ ...before, ...change }));
+    setTexts(change);
   }
 
   async function generate(bits: number): Promise<void> {

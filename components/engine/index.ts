@@ -1,4 +1,5 @@
 export { ConfirmLarge } from './ConfirmLarge';
+export { JobResult } from './JobResult';
 export { JobState } from './JobState';
 export { TimeTaken } from './TimeTaken';
 export { typed } from './typed';

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import type { ScrollView, TextInput } from 'react-native';
 
-import { JobState, typed, useCompute } from '@/components/engine';
+import { JobResult, typed, useCompute } from '@/components/engine';
 import { NumberField, useNumberStyle } from '@/components/number';
-import { Button, Chip, Reveal, Row } from '@/components/ui';
+import { Button, Chip, Row } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { saveText } from '@/services/history';
 import { useTranslation } from '@/services/i18n';
@@ -96,12 +96,9 @@ export function FinanceForm<T extends Tab>({
           />
         </Row>
       )}
-      {job.state !== 'idle' && !failure?.field && (
-        <Reveal key={`${job.presses} ${job.state}`} scrollRef={scrollRef}>
-          <JobState job={job} />
-          {report && <ReportView report={report} />}
-        </Reveal>
-      )}
+      <JobResult job={job} scrollRef={scrollRef}>
+        {report && <ReportView report={report} />}
+      </JobResult>
     </>
   );
 }

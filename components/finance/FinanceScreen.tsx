@@ -1,20 +1,22 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { useFieldTexts } from '@/components/number';
 import { Screen, Segmented } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
 import { FinanceForm } from './FinanceForm';
-import type { Tab } from './forms';
-import { useTexts } from './useTexts';
+import type { Tab, Texts } from './forms';
 
 const TABS: readonly Tab[] = ['compoundInterest', 'loan'];
+const BLANK: Texts = { principal: '', rate: '', compounds: '12', years: '', months: '' };
 
 export function FinanceScreen(): ReactElement {
   const { t } = useTranslation();
   const scroll = useRef<ScrollView>(null);
   const [tab, setTab] = useState<Tab>('compoundInterest');
-  const drafts = { compoundInterest: useTexts(), loan: useTexts() };
+  const drafts = { compoundInterest: useFieldTexts(BLANK), loan: useFieldTexts(BLANK) };
+  const [texts, edit] = drafts[tab];
   return (
     <Screen title={t('tools.finance.name')} back="/tools" scrollRef={scroll}>
       <Segmented
@@ -27,7 +29,7 @@ export function FinanceScreen(): ReactElement {
         value={tab}
         onChange={setTab}
       />
-      <FinanceForm key={tab} tab={tab} scrollRef={scroll} {...drafts[tab]} />
+      <FinanceForm key={tab} tab={tab} scrollRef={scroll} texts={texts} onEdit={edit} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MainFigure } from '@/components/number';
 import { Column, Notice, NumberTable, Row, Rule, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
-import { MainFigure } from './MainFigure';
 import type { Report } from './reports';
 
 export function ReportView({ report }: { report: Report }): ReactElement {

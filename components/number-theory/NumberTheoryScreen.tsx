@@ -1,8 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge } from '@/components/engine';
-import { JobResult } from '@/components/engine/JobResult';
+import { ConfirmLarge, JobResult } from '@/components/engine';
 import { NumberField } from '@/components/number';
 import { Button, EmptyState, ExampleChips, Screen, Segmented } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';

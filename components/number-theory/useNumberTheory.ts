@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { typed, useCompute } from '@/components/engine';
-import { useSpokenValue } from '@/components/number';
+import { useFieldTexts, useSpokenValue } from '@/components/number';
 import { announce } from '@/services/device/announce';
 import { saveText, saveValue } from '@/services/history';
 import { useTranslation } from '@/services/i18n';
@@ -32,11 +32,14 @@ export function useNumberTheory(): NumberTheory {
   const locale = useLocale();
   const describe = useSpokenValue();
   const job = useCompute('numberTheory');
-  const [inputs, setInputs] = useState<Inputs>({
-    action: 'factorize',
-    n: '',
-    rounds: String(DEFAULT_ROUNDS),
-  });
+  const [chosen, setChosen] = useState<NumberTheoryAction>('factorize');
+  const [texts, setTexts] = useFieldTexts({ n: '', rounds: String(DEFAULT_ROUNDS) });
+  const inputs = { action: chosen, ...texts };
+
+  function setInputs({ action, ...fields }: Inputs): void {
+    setChosen(action);
+    setTexts(fields);
+  }
 
   function edit(change: Partial<Inputs>): void {
     setInputs({ ...inputs, ...change });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { JobState } from '@/components/engine';
+import { useFieldTexts } from '@/components/number';
 import { Button, Chip, Column, Row, Rule, Segmented, Sheet, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 
@@ -17,8 +18,8 @@ export function KeySource({ generation, building, generate, build }: KeyMaker): 
   const { t } = useTranslation();
   const [way, setWay] = useState<'random' | 'own'>('random');
   const [bits, setBits] = useState(512);
-  const [fields, setFields] = useState<OwnFields>({ p: '', q: '', e: '' });
-  const [checked, setChecked] = useState(fields);
+  const [fields, setFields] = useFieldTexts<OwnFields>({ p: '', q: '', e: '' });
+  const [checked, setChecked] = useFieldTexts(fields);
 
   function buildFrom(next: OwnFields, message?: string): void {
     Keyboard.dismiss();

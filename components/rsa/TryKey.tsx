@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useFieldTexts } from '@/components/number';
 import { Column, Notice, Rule, Segmented, Text } from '@/components/ui';
 import { useTranslation } from '@/services/i18n';
 import type { MessageForm } from '@/types/rsa';
@@ -24,10 +25,11 @@ export function TryKey({ made, trial, onTrial, onWeakKey }: TryKeyProps): ReactE
   const { t } = useTranslation();
   const { report, message } = made;
   const [form, setForm] = useState<MessageForm>('number');
-  const [drafts, setDrafts] = useState<Record<MessageForm, Drafts>>({
-    number: { message: message ?? (Number(report.numbers.n) > 42 ? '42' : '2'), cipher: '' },
-    text: { message: t('rsa.try.sample'), cipher: '' },
-  });
+  const number = message ?? (Number(report.numbers.n) > 42 ? '42' : '2');
+  const [drafts, setDrafts] = {
+    number: useFieldTexts<Drafts>({ message: number, cipher: '' }),
+    text: useState<Drafts>({ message: t('rsa.try.sample'), cipher: '' }),
+  }[form];
 
   return (
     <Column $gap="md" testID="rsa-try">
@@ -64,11 +66,9 @@ export function TryKey({ made, trial, onTrial, onWeakKey }: TryKeyProps): ReactE
             action={trial}
             numbers={report.numbers}
             form={form}
-            drafts={drafts[form]}
-            onDraft={(field, text) =>
-              setDrafts((all) => ({ ...all, [form]: { ...all[form], [field]: text } }))
-            }
-            atOnce={trial === 'encrypt' && form === 'number' && drafts.number.message === message}
+            drafts={drafts}
+            onDraft={(field, text) => setDrafts({ ...drafts, [field]: text })}
+            atOnce={trial === 'encrypt' && form === 'number' && drafts.message === message}
           />
           <Notice title={t('rsa.try.padding.title')} message={t('rsa.try.padding.message')} />
         </>

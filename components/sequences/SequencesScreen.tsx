@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ConfirmLarge, typed, useCompute } from '@/components/engine';
-import { JobResult } from '@/components/engine/JobResult';
-import { NumberField, useSpokenValue } from '@/components/number';
+import { ConfirmLarge, JobResult, typed, useCompute } from '@/components/engine';
+import { NumberField, useFieldTexts, useSpokenValue } from '@/components/number';
 import { Button, Chip, EmptyState, Row, Screen, Segmented } from '@/components/ui';
 import { announce } from '@/services/device/announce';
 import { saveValue } from '@/services/history';
@@ -23,7 +22,7 @@ export function SequencesScreen(): ReactElement {
   const maximum = useSettings((settings) => settings.maxDigits);
   const job = useCompute('sequence');
   const [name, setName] = useState<SequenceName>('fibonacci');
-  const [text, setText] = useState('');
+  const [{ text }, edit] = useFieldTexts({ text: '' });
   const scroll = useRef<ScrollView>(null);
   const { output, failure, ms = 0 } = job;
   const range = { most: MAX_INDEX[name] };
@@ -31,7 +30,7 @@ export function SequencesScreen(): ReactElement {
 
   async function run(index: string, maxDigits?: number): Promise<void> {
     const isRepeat = job.state === 'done';
-    setText(index);
+    edit({ text: index });
     const outcome = await job.start({ name, index: typed(index), maxDigits });
     if (outcome.state !== 'done') return;
     announce(describe(outcome.output.summary));
@@ -65,7 +64,7 @@ export function SequencesScreen(): ReactElement {
         returnKeyType="go"
         testID="sequence-index"
         onChangeText={(next) => {
-          setText(next);
+          edit({ text: next });
           job.reset();
         }}
         onSubmitEditing={() => run(text, maximum)}

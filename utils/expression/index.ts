@@ -1,7 +1,7 @@
 /** The expression language of docs/expressions.md: text to tree, tree to value, value to digits. */
 export { isExact, requireExact, requireInteger, type Value } from '@/utils/real';
 
-export { amountText, percentText, splitCurrency } from './amounts';
+export { amountText, percentText, splitCurrency, translateQuantity } from './amounts';
 export { digitWindow, rawText, summarize } from './digits';
 export { evaluate, type EvaluationContext } from './evaluator';
 export { parse } from './parser';

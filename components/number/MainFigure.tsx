@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColumns } from '@/components/number/useColumns';
 import { typeScale } from '@/components/theme';
 import { Text } from '@/components/ui';
+
+import { useColumns } from './useColumns';
 
 const SIZES = ['hero', 'numberLarge', 'number', 'numberSmall'] as const;
 
