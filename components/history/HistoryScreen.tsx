@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -20,7 +20,6 @@ import { isFiltering, useHistoryList } from './useHistoryList';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const focused = useIsFocused();
   const numberStyle = useNumberStyle();
   const list = useHistoryList();
   const { rows, inside, tags } = list;
@@ -105,13 +104,9 @@ export function HistoryScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
-      {focused && (
-        <>
-          {exporting && <ExportDialog onClose={() => setExporting(false)} />}
-          {tagging && <TagDialog row={tagging} tags={tags} onClose={() => setTagging(undefined)} />}
-          {viewed && <StoredText entry={viewed} onClose={() => setViewed(undefined)} />}
-        </>
-      )}
+      {exporting && <ExportDialog onClose={() => setExporting(false)} />}
+      {tagging && <TagDialog row={tagging} tags={tags} onClose={() => setTagging(undefined)} />}
+      {viewed && <StoredText entry={viewed} onClose={() => setViewed(undefined)} />}
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ import { startJob } from '@/services/engine';
 
 import { BasePanel, ValueView } from '.';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('@/services/device/share', () => ({ shareFile: jest.fn(async () => {}) }));

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { Button, ConfirmDialog, notify } from '@/components/ui';
@@ -7,7 +6,6 @@ import { useTranslation } from '@/services/i18n';
 
 export function ClearHistory(): ReactElement {
   const { t } = useTranslation();
-  const focused = useIsFocused();
   const [asking, setAsking] = useState(false);
 
   function clear(): void {
@@ -29,7 +27,7 @@ export function ClearHistory(): ReactElement {
       />
       <ConfirmDialog
         destructive
-        visible={asking && focused}
+        visible={asking}
         title={t('settings.clear.title')}
         message={t('settings.clear.message')}
         confirmLabel={t('settings.clear.confirm')}

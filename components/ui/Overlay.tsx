@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,8 +12,9 @@ export interface OverlayProps {
   children: ReactNode;
 }
 
-/** A layer over the whole window that holds the focus while it is mounted. */
-export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+/** A layer over the whole window that holds the focus while its screen is in view. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement | null {
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

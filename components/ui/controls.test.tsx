@@ -5,6 +5,8 @@ import { announce } from '@/services/device/announce';
 
 import { Disclosure, NotificationHost, notify, Select, Table, Text, TextField } from '.';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 jest.mock('@/services/device/announce');
 jest.useFakeTimers();
 

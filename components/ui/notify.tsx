@@ -95,7 +95,13 @@ export function NotificationHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layer: { alignItems: 'center', padding: space.xs, pointerEvents: 'box-none' },
+  // Below the title bar, so that a notice's action never takes a tap meant for one of its buttons.
+  layer: {
+    alignItems: 'center',
+    padding: space.xs,
+    paddingTop: size.key + space.xs,
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
