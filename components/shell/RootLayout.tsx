@@ -11,6 +11,7 @@ import { NotificationHost } from '@/components/ui';
 import { useWidget } from '@/components/widget/useWidget';
 import { startCrashReporting } from '@/services/crash';
 import { deleteLeftoverPhotos } from '@/services/device/photos';
+import { deleteSharedFile } from '@/services/device/share';
 import { i18n } from '@/services/i18n';
 import { loadSettings, useLocale, useSettings } from '@/services/settings';
 
@@ -20,6 +21,7 @@ import { useSystemChrome } from './useSystemChrome';
 void SplashScreen.preventAutoHideAsync();
 void loadSettings();
 deleteLeftoverPhotos();
+deleteSharedFile();
 startCrashReporting();
 
 function Navigation(): ReactElement {

@@ -1,12 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-function discard(entry: File | Directory): void {
-  try {
-    entry.delete();
-  } catch {
-    // It is gone already, or goes at the next start.
-  }
-}
+import { discard } from './discard';
 
 export function deletePhoto(uri: string): void {
   discard(new File(uri));

@@ -1,6 +1,8 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { clearHistory } from '@/services/history';
+
 import { shareFile } from './share';
 
 // expo-file-system runs on the in-memory files that it ships for Jest.
@@ -17,6 +19,12 @@ test('the chunks are shared as one UTF-8 file, which replaces the one before', a
   expect(await first.text()).toBe('2×3,è\r\n');
   await share('b.csv', ['1']);
   expect(first.exists).toBe(false);
+});
+
+test('clearing History deletes its export', async () => {
+  await share('history.csv', ['2+2,4']);
+  await clearHistory();
+  expect(lastShared().exists).toBe(false);
 });
 
 test('a file that could not be finished is not shared', async () => {

@@ -1,13 +1,20 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { discard } from './discard';
 import type { TextFile } from './text-file';
+
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
+/** The receiving app may read a file after the sheet closes, so it is not deleted at once. */
+export function deleteSharedFile(): void {
+  discard(sharedFolder());
+}
 
 /** Opens the share sheet with the file; on the web, downloads it. Rejects on failure. */
 export async function shareFile({ name, mimeType, chunks }: TextFile): Promise<void> {
-  // The receiving app may read the file after the sheet closes, so it stays until the next share.
-  const folder = new Directory(Paths.cache, 'shared');
-  if (folder.exists) folder.delete();
+  deleteSharedFile();
+  const folder = sharedFolder();
   folder.create();
   const file = new File(folder, name);
   file.create();

@@ -1,5 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import { deleteSharedFile } from '@/services/device/share';
+
 import { writeHistory } from './database';
 import { savesEnded } from './save';
 import { tagKey } from './schema';
@@ -57,8 +59,9 @@ export function removeTag(id: string, name: string): Promise<void> {
   });
 }
 
-/** Deletes every entry and tag, also an entry whose digits are still being fetched. */
+/** Deletes every entry and tag, an entry that is still being saved, and the last export. */
 export async function clearHistory(): Promise<void> {
+  deleteSharedFile();
   await savesEnded();
   await writeHistory((database) => database.execAsync('DELETE FROM entries; DELETE FROM tags'));
 }
