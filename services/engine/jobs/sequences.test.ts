@@ -28,6 +28,7 @@ test.each([
   ['catalan', '5001', 'indexOutOfRange'],
   ['bell', '5001', 'indexOutOfRange'],
   ['bell', '9^9^7', 'indexOutOfRange'],
+  ['bell', '9^9^9', 'indexOutOfRange'],
   ['bell', '2,5', 'notInteger'],
 ])('%s of %s is refused', (name, text, code) => {
   expect(run(name, text).failure).toMatchObject({ code, field: 'index' });

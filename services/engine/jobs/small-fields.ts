@@ -20,7 +20,9 @@ export function readSmall<T extends JobType, Value>(
       return read(createContext({ ...context, digitLimit }));
     } catch (error) {
       const isHuge =
-        error instanceof NeedsConfirmation && error.estimatedDigits > MAX_WORKING_DIGITS;
+        error instanceof NeedsConfirmation
+          ? error.estimatedDigits > MAX_WORKING_DIGITS
+          : error instanceof CalcError && error.failure.code === 'tooLarge';
       throw isHuge ? new CalcError(code) : error;
     }
   });

@@ -26,7 +26,7 @@ export const errors = {
   inputTooLong: 'The expression is longer than 12,000,000 characters',
   nestedTooDeep: 'The expression is nested more than 1,000 levels deep',
   answerChainTooLong: '“ans” rests on too many earlier results. Type its value to go on.',
-  noAnswer: 'There is no previous result for “ans” yet',
+  noAnswer: '“ans” works only in the Calculator, after a first result',
   startBelowOne: 'The start value must be 1 or more',
   factorsOfZero: '0 has no factorization: every prime divides it',
   totientBelowOne: 'The totient is defined for n of 1 or more',

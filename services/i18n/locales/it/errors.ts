@@ -27,7 +27,7 @@ export const errors: typeof english = {
   nestedTooDeep: 'L’espressione ha più di 1.000 livelli di annidamento',
   answerChainTooLong:
     '«ans» dipende da troppi risultati precedenti. Digita il suo valore per continuare.',
-  noAnswer: 'Non c’è ancora un risultato precedente per «ans»',
+  noAnswer: '«ans» vale solo nella Calcolatrice, dopo un primo risultato',
   startBelowOne: 'Il valore iniziale deve essere almeno 1',
   factorsOfZero: '0 non si può scomporre: è divisibile per ogni numero primo',
   totientBelowOne: 'Il toziente è definito per n da 1 in su',
