@@ -35,6 +35,21 @@ export function withMeter<T>(next: Meter, work: () => T): T {
   }
 }
 
+/** What the app's own thread can do between two keystrokes. */
+const KEYSTROKE_UNITS = 2_000_000;
+
+/** A meter that throws `overrun()` once its work would be felt as a delay. */
+export function keystrokeMeter(overrun: () => Error): Meter {
+  let left = KEYSTROKE_UNITS;
+  return {
+    spend(units) {
+      left -= units;
+      if (!(left > 0)) throw overrun();
+    },
+    progress: ignore,
+  };
+}
+
 /** Call this in every loop that can run long. */
 export function spend(units: number): void {
   meter.spend(units);

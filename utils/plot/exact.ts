@@ -1,12 +1,10 @@
 /** The Calculator's own arithmetic, for a function's constants and for the values that are traced. */
 import { CalcError, NeedsConfirmation } from '@/utils/errors';
 import { evaluate, isExact, rawText, type SyntaxNode, type Value } from '@/utils/expression';
-import { withMeter } from '@/utils/meter';
+import { keystrokeMeter, withMeter } from '@/utils/meter';
 import type { Random } from '@/utils/number-theory';
 import * as Q from '@/utils/rational';
 
-/** This runs on the app's thread, between keystrokes. */
-const BUDGET_UNITS = 2_000_000;
 const MAX_DIGITS = 2000;
 /** Enough for 17 digits of an ordinary value, and of the least double. */
 const PLACES = 30;
@@ -14,12 +12,8 @@ const MOST_PLACES = 345;
 
 /** Throws `tooMuchWork` when `work` would be felt as a delay. */
 export function briefly<T>(work: () => T): T {
-  let left = BUDGET_UNITS;
-  function spend(units: number): void {
-    left -= units;
-    if (!(left > 0)) throw new CalcError('tooMuchWork');
-  }
-  return withMeter({ spend, progress: () => {} }, work);
+  const meter = keystrokeMeter(() => new CalcError('tooMuchWork'));
+  return withMeter(meter, work);
 }
 
 function toDouble(value: Value): number {

@@ -1,10 +1,10 @@
 import type { JobInput, JobOutcome, JobType } from '@/types/jobs';
+import { keystrokeMeter } from '@/utils/meter';
 import type { Random } from '@/utils/number-theory/random';
 
 import { Interrupted, runJob } from './run-job';
 import { ValueCache } from './value-cache';
 
-const BUDGET_UNITS = 2_000_000;
 /** About 10,000 bits, far below Hermes' cap of 65,536. */
 const DIGIT_LIMIT = 3000;
 
@@ -16,12 +16,7 @@ export function runWithinBudget<T extends JobType>(
   input: JobInput<T>,
   random: Random,
 ): JobOutcome<T> | undefined {
-  let left = BUDGET_UNITS;
-  const spend = (units: number): void => {
-    left -= units;
-    if (!(left > 0)) throw new Interrupted();
-  };
-  const meter = { spend, progress: () => {} };
+  const meter = keystrokeMeter(() => new Interrupted());
   const setting = { cache, random, meter, partial: () => {}, digitLimit: DIGIT_LIMIT };
   const outcome = runJob(type, input, setting);
   if (outcome.state === 'done') return outcome;
