@@ -15,3 +15,5 @@ jest.mock('expo-crypto', () => {
   const { randomFillSync, randomUUID } = jest.requireActual('node:crypto');
   return { getRandomValues: randomFillSync, randomUUID };
 });
+// The app shows nothing until its fonts are in, so no icon has to load one.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
