@@ -9,9 +9,15 @@ interface Edit {
 const MAX_READING_LENGTH = 240;
 const MAX_READING_NUMBER = 48;
 
+/** After an operand, as in `pi.5`, a bare comma would be read as a separator. */
+const withLeadingZeros = (text: string): string =>
+  text.replace(/[^\d…](?=\.\d)/g, (before) => before + (/[a-z]/i.test(before) ? ' 0' : '0'));
+
 /** A stored `Recipe.expression` as the user would type it in `locale`. Does no arithmetic. */
 export const localizeExpression = (expression: string, locale: Locale): string =>
-  locale === 'en' ? expression : expression.replace(/,/g, ';').replace(/\./g, ',');
+  locale === 'en'
+    ? expression
+    : withLeadingZeros(expression).replace(/,/g, ';').replace(/\./g, ',');
 
 function applyEdits(source: string, edits: Edit[]): string {
   let result = '';
