@@ -18,7 +18,7 @@ export function runInWorker<T extends JobType>(
     shell,
     [],
     `${PRELUDES[shell]};
-    var self = { postMessage: ({ body }) => body.outcome && print(JSON.stringify(body.outcome)) };
+    var self = { postMessage: ({ body }) => body.ended && print(JSON.stringify(body.ended.outcome)) };
     var crypto = {};
     ${workerSource};
     ${JSON.stringify(jobs)}.forEach((job, id) => {
