@@ -66,6 +66,14 @@ function powerMontgomery(base: Integer, bits: string, modulus: Integer, report: 
   return fromBigInt(ring.numberIn(result));
 }
 
+function powerByDivision(base: Integer, bits: string, modulus: Integer, report: Report): Integer {
+  const cost = mulModCost(modulus);
+  // Every runtime holds the product of two bigints, so it needs no trip through limbs.
+  return typeof modulus === 'bigint'
+    ? slidingWindows(toBigInt(base), bits, cost, report, (a, b) => (a * b) % modulus)
+    : slidingWindows(base, bits, cost, report, (a, b) => mod(mul(a, b), modulus));
+}
+
 /** base^exponent reduced as `mod` would; a negative exponent uses the inverse. */
 export function powMod(base: Integer, exponent: Integer, modulus: Integer): Integer {
   if (sign(exponent) < 0) return powMod(invMod(base, modulus), neg(exponent), modulus);
@@ -74,10 +82,8 @@ export function powMod(base: Integer, exponent: Integer, modulus: Integer): Inte
     const size = abs(modulus);
     const reduced = mod(base, size);
     const bits = toString(exponent, 2);
-    const power =
-      bits.length >= MONTGOMERY_FROM_BITS && suitsMontgomery(size)
-        ? powerMontgomery(reduced, bits, size, report)
-        : slidingWindows(reduced, bits, mulModCost(size), report, (a, b) => mod(mul(a, b), size));
-    return mod(power, modulus);
+    const isLong = bits.length >= MONTGOMERY_FROM_BITS;
+    const power = isLong && suitsMontgomery(size) ? powerMontgomery : powerByDivision;
+    return mod(power(reduced, bits, size, report), modulus);
   });
 }
