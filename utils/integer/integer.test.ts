@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import * as Z from './index';
 import { integers, naturals, seededBits } from './operands.test-support';
+import { thresholds } from './thresholds';
 
 const from = Z.fromBigInt;
 const abs = (x) => (x < 0n ? -x : x);
@@ -13,7 +14,7 @@ const text = (x, base) => x.toString(base).toUpperCase();
 function expectSame(actual, expected) {
   expect(Z.toBigInt(actual) === expected).toBe(true);
   if (abs(expected) < 1n << 1024n) expect(typeof actual).toBe('bigint');
-  if (abs(expected) >= 1n << 2100n) expect(typeof actual).toBe('object');
+  if (abs(expected) >= 1n << BigInt(thresholds.bigintBits)) expect(typeof actual).toBe('object');
 }
 
 function euclid(a, b) {
@@ -37,7 +38,8 @@ describe.each([10, 2])('against BigInt, working in base %i', (working) => {
       }),
       { numRuns },
     );
-  const any = fc.oneof(integers(1, 5000), integers(1000, 2200), integers(2000, 150_000));
+  const eitherKind = integers(1000, thresholds.bigintBits + 100);
+  const any = fc.oneof(integers(1, 5000), eitherKind, integers(2000, 150_000));
   const bases = fc.constantFrom(2, 8, 10, 16);
 
   test('add, sub and compare', () => {

@@ -1,7 +1,7 @@
 /** Where one method hands over to the next. `npm run bench -- thresholds` measures them. */
 export const thresholds = {
-  /** Bits of the largest bigint when there are kernels: an RSA-2048 modulus stays below. */
-  bigintBits: 2100,
+  /** Bits of the largest bigint when there are kernels. `npm run bench -- small` shows its effect. */
+  bigintBits: 3200,
   /** Limbs of the shorter factor from which the transform beats the schoolbook product. */
   fftLimbs: 150,
   /** The same, for factors whose transforms serve several products. */

@@ -3,11 +3,11 @@
 import { add, mul, splatLimb } from './simd';
 
 /** large/convert.ts passes at most this many limbs. */
-const ROWS: usize = 136;
-/** Enough doubles for 100,000^136 in 16-bit limbs. */
-const ROW_BYTES: usize = 144 * 8;
+const ROWS: usize = 264;
+/** Enough doubles for 100,000^264 in 16-bit limbs. */
+const ROW_BYTES: usize = 280 * 8;
 /** One table for each direction, filled on first use. */
-const TABLES = memory.data(2 * 136 * 144 * 8, 16);
+const TABLES = memory.data(2 * 264 * 280 * 8, 16);
 
 function fill(table: usize, from: f64, to: f64): void {
   store<f64>(table, 1);

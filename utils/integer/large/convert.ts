@@ -15,7 +15,7 @@ import { multiply, sumsOfProducts } from './multiply';
 const converted = new WeakMap<Int32Array, Int32Array>();
 
 /** One fewer than the rows of the table in kernels/rebase.ts. */
-const LEAF_LIMBS = 135;
+const LEAF_LIMBS = 263;
 
 function convertLeaf({ limbs, radix: from }: Large, radix: Radix): Large {
   const size = Math.ceil(limbs.length * 1.04);

@@ -4,6 +4,9 @@ import { seededBits } from '../operands.test-support';
 import { thresholds } from '../thresholds';
 
 const from = Z.fromBigInt;
+/** The fewest limbs that are too many for a bigint, in either radix. */
+const FEWEST = thresholds.bigintBits / 16 + 2;
+const after = (limbs, count) => Array.from({ length: count }, (_, i) => limbs + i);
 const expectSame = (actual, expected) => expect(Z.toBigInt(actual) === expected).toBe(true);
 
 describe.each([
@@ -19,7 +22,7 @@ describe.each([
   ];
 
   inBase('a carry or borrow runs through vectors, pieces and the tail', () => {
-    for (const limbs of [140, 141, 142, 143, 3999, 4000, 4001, 8003]) {
+    for (const limbs of [...after(FEWEST, 4), ...after(3999, 3), 8003]) {
       const x = seededBits(16 * limbs - 3, limbs);
       expectSame(Z.add(from(x), from(place(limbs + 9) - x)), place(limbs + 9));
       expectSame(Z.sub(from(place(limbs + 9) + x), from(x + 1n)), place(limbs + 9) - 1n);
@@ -28,10 +31,10 @@ describe.each([
 
   inBase('long division, with odd and even numbers of rows', () => {
     for (const [rows, limbs] of [
-      [1, 140],
-      [2, 141],
-      [140, 3],
-      [141, 4],
+      [1, FEWEST],
+      [2, FEWEST + 1],
+      [FEWEST, 3],
+      [FEWEST + 1, 4],
       [thresholds.newtonLimbs - 1, 900],
       [30_000, thresholds.newtonLimbs - 1],
     ]) {
@@ -46,11 +49,19 @@ describe.each([
   });
 
   inBase('square roots of odd and even length, around the threshold', () => {
-    for (const limbs of [70, 71, ...[-1, 0, 1].map((step) => thresholds.rootLimbs + step)]) {
+    for (const limbs of [...after(FEWEST / 2 + 1, 2), ...after(thresholds.rootLimbs - 1, 3)]) {
       for (const root of extremes(limbs)) {
         expectSame(Z.isqrt(from(root * root)), root);
         expectSame(Z.isqrt(from(root * root - 1n)), root - 1n);
       }
+    }
+  });
+
+  inBase('radix conversion at every length, up to two leaves and a join', () => {
+    const [own, other] = base === 10 ? [10, 16] : [16, 10];
+    for (const x of after(60, 500).flatMap(extremes)) {
+      const digits = Z.toString(Z.parse(x.toString(own), own), other);
+      expect(digits === x.toString(other).toUpperCase()).toBe(true);
     }
   });
 
@@ -67,7 +78,7 @@ describe.each([
 });
 
 test('square roots of bigints, next to a square of every length', () => {
-  for (let bits = 1; bits < 1050; bits++) {
+  for (let bits = 1; bits < thresholds.bigintBits / 2; bits++) {
     for (const root of [seededBits(bits, bits), (1n << BigInt(bits)) - 1n]) {
       expect([Z.isqrt(root * root - 1n), Z.isqrt(root * root)]).toEqual([root - 1n, root]);
     }
