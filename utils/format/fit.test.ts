@@ -59,4 +59,6 @@ test('lines break between groups', () => {
     '616',
   ]);
   expect(wrapLines('FFFF 0000 ABCD', 10)).toEqual(['FFFF 0000', 'ABCD']);
+  expect(wrapLines('123,456/789,012', 10)).toEqual(['123,456/', '789,012']);
+  expect(wrapLines('123,456…789,012', 10)).toEqual(['123,456…', '789,012']);
 });

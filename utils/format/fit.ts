@@ -118,7 +118,7 @@ export function wrapLines(text: string, width: number): string[] {
   while (textWidth(rest) > width && rest.length > 1) {
     let end = Math.max(1, Math.floor(width));
     while (textWidth(rest.slice(0, end + 1)) <= width) end++;
-    const splitGroup = /[., ]([0-9A-F]{1,4})$/.exec(rest.slice(0, end))?.[1].length ?? 0;
+    const splitGroup = /[., /…]([0-9A-F]{1,4})$/.exec(rest.slice(0, end))?.[1].length ?? 0;
     lines.push(rest.slice(0, end - splitGroup).trimEnd());
     rest = rest.slice(end - splitGroup).trimStart();
   }
