@@ -93,3 +93,15 @@ test('bad input is named, and nothing typed is lost', async ({ page }) => {
   await page.getByTestId('undo').click();
   await expect(cell(page, 'A23')).toHaveValue('1/0');
 });
+
+test('a result above the maximum digits asks first', async ({ page }) => {
+  await openApp(page, '/tools/matrix', { maxDigits: 10_000 });
+  await resize(page, 'A', { rows: 4, columns: 4 });
+  for (let at = 0; at < 16; at++) {
+    await cell(page, `A${(at >> 2) + 1}${(at % 4) + 1}`).fill(`1/(10^999+${at * at})`);
+  }
+  await press(page, 'determinant', 'compute');
+  await expect(page.getByText(/about 15,9\d\d digits/)).toBeVisible();
+  await page.getByTestId('confirm').click();
+  await expect(cell(page, 'value')).toHaveAccessibleName(/15,?9\d\d digits/);
+});

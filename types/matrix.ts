@@ -17,6 +17,7 @@ export interface MatrixJobs {
       /** A, then B if the operation takes two. */
       operands: Cells[];
       places: number;
+      maxDigits?: number;
     };
     partial: never;
     /** `expression` is the calculation as History keeps it, and `text` is a value's raw text. */

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 
-import { JobState } from '@/components/engine';
+import { ConfirmLarge, JobState } from '@/components/engine';
 import { ValueView } from '@/components/number';
 import { Button, Chip, Notice, Reveal, Row, Screen, Segmented, Sheet, Text } from '@/components/ui';
 import { useFailureText, useTranslation } from '@/services/i18n';
@@ -35,7 +35,7 @@ export function MatrixScreen(): ReactElement {
   const { t } = useTranslation();
   const failureText = useFailureText();
   const operation = useMatrices((inputs) => inputs.operation);
-  const { job, compute } = useMatrixJob();
+  const { job, compute, confirm } = useMatrixJob();
   const scroll = useRef<ScrollView>(null);
   const { failure, output } = job;
   const faultyCell = failure?.field;
@@ -122,6 +122,7 @@ export function MatrixScreen(): ReactElement {
             ))}
         </Reveal>
       )}
+      <ConfirmLarge digits={job.estimatedDigits} onConfirm={confirm} onCancel={job.reset} />
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ import { followLocale, useMatrices, visibleCells } from './store';
 export function useMatrixJob(): {
   job: ReturnType<typeof useCompute<'matrix'>>;
   compute: () => void;
+  /** Computes whatever the size. */
+  confirm: () => void;
 } {
   const job = useCompute('matrix');
   const { start, reset, failure } = job;
@@ -29,33 +31,39 @@ export function useMatrixJob(): {
     if (failure?.field) focusCell(failure.field);
   }, [failure]);
 
-  const compute = useCallback(async () => {
-    const inputs = useMatrices.getState();
-    const { operation } = inputs;
-    const outcome = await start({
-      ...typed(''),
-      operation,
-      operands: operandNames(operation).map((name) => visibleCells(inputs[name])),
-      places: useSettings.getState().decimalPlaces,
-    });
-    if (outcome.state !== 'done') return;
-    const { output, ms } = outcome;
-    const name = i18n.t(`matrix.result.${operation}`);
-    announce(
-      'value' in output
-        ? describe(output.value.summary, name)
-        : i18n.t('matrix.ready', {
-            name,
-            rows: output.cells.length,
-            columns: output.cells[0].length,
-          }),
-    );
-    const { expression } = output;
-    if (expression === lastSaved.current) return;
-    lastSaved.current = expression;
-    const result = 'value' in output ? output.text : bracketed(output.cells);
-    await saveText({ kind: 'matrix', durationMs: ms, expression, result });
-  }, [describe, start]);
+  const run = useCallback(
+    async (maxDigits?: number) => {
+      const inputs = useMatrices.getState();
+      const { operation } = inputs;
+      const outcome = await start({
+        ...typed(''),
+        operation,
+        operands: operandNames(operation).map((name) => visibleCells(inputs[name])),
+        places: useSettings.getState().decimalPlaces,
+        maxDigits,
+      });
+      if (outcome.state !== 'done') return;
+      const { output, ms } = outcome;
+      const name = i18n.t(`matrix.result.${operation}`);
+      announce(
+        'value' in output
+          ? describe(output.value.summary, name)
+          : i18n.t('matrix.ready', {
+              name,
+              rows: output.cells.length,
+              columns: output.cells[0].length,
+            }),
+      );
+      const { expression } = output;
+      if (expression === lastSaved.current) return;
+      lastSaved.current = expression;
+      const result = 'value' in output ? output.text : bracketed(output.cells);
+      await saveText({ kind: 'matrix', durationMs: ms, expression, result });
+    },
+    [describe, start],
+  );
 
-  return { job, compute };
+  const compute = useCallback(() => run(useSettings.getState().maxDigits), [run]);
+
+  return { job, compute, confirm: () => run() };
 }

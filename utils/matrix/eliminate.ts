@@ -12,7 +12,7 @@ import { spend, stage, withProgress } from '@/utils/meter';
 import * as Q from '@/utils/rational';
 import type { Rational } from '@/utils/rational';
 
-import { ENTRY_COST, requireSize, type Matrix } from './matrix';
+import { commonDenominator, ENTRY_COST, requireSize, type Matrix } from './matrix';
 
 interface Elimination {
   /** When reduced, these are the reduced row echelon form times `pivot`. */
@@ -27,7 +27,7 @@ interface Elimination {
 /** `reduced` clears above the pivots too, which the determinant and the rank can do without. */
 function eliminate(matrix: Matrix, reduced: boolean): Elimination {
   return withProgress((report) => {
-    const scales = matrix.map((row) => row.reduce<Integer>((all, { den }) => Z.lcm(all, den), 1n));
+    const scales = matrix.map(commonDenominator);
     const rows = matrix.map((row, i) =>
       row.map(({ num, den }) => Z.mul(num, Z.div(scales[i], den))),
     );

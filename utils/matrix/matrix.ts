@@ -1,4 +1,5 @@
 import { CalcError } from '@/utils/errors';
+import * as Z from '@/utils/integer';
 import { spend, withProgress } from '@/utils/meter';
 import * as Q from '@/utils/rational';
 import type { Rational } from '@/utils/rational';
@@ -11,6 +12,10 @@ export const ENTRY_COST = 300;
 
 export function requireSize(size: number, expected: number): void {
   if (size !== expected) throw new CalcError('dimensionMismatch');
+}
+
+export function commonDenominator(row: readonly Rational[]): Z.Integer {
+  return row.reduce<Z.Integer>((all, { den }) => Z.lcm(all, den), 1n);
 }
 
 function entrywise(a: Matrix, b: Matrix, combine: typeof Q.add): Matrix {

@@ -1,4 +1,5 @@
 import { runWithinBudget } from './run-within-budget';
+import { runFresh } from './run.test-support';
 
 const run = (operation, operands, locale = 'en') =>
   runWithinBudget('matrix', { operation, operands, locale, angle: 'deg', places: 5 });
@@ -18,6 +19,23 @@ test('a determinant is a value of its own', () => {
 
 test('an entry may have 1,000 digits', () => {
   expect(run('transpose', [[['10^1000-1']]]).output.cells).toEqual([['9'.repeat(1000)]]);
+});
+
+test.each([
+  ['determinant', 89],
+  ['inverse', 89],
+  ['rref', 89],
+  ['multiply', 110],
+])('%s asks first above the maximum, for about %i digits', (operation, estimatedDigits) => {
+  // Scaled to integers, the rows reach 10^40 · 7^11 and 3^83.
+  const a = [
+    ['10^40/3', '1/7^11'],
+    ['0', '3^83'],
+  ];
+  const input = { operation, operands: [a, [['1'], ['2^199']]], locale: 'en', places: 5 };
+  const within = (maxDigits) => runFresh('matrix', { ...input, angle: 'deg', maxDigits });
+  expect(within(estimatedDigits - 1)).toMatchObject({ estimatedDigits });
+  expect(within(estimatedDigits).state).toBe('done');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import type { TypedExpression } from '@/types/calculator-jobs';
 import type { Cells, MatrixJobs, MatrixOperation } from '@/types/matrix';
-import { CalcError } from '@/utils/errors';
+import { CalcError, NeedsConfirmation } from '@/utils/errors';
 import * as Z from '@/utils/integer';
 import * as M from '@/utils/matrix';
 import { withProgress } from '@/utils/meter';
@@ -13,17 +13,19 @@ interface Operation {
   apply(a: M.Matrix, b: M.Matrix): M.Matrix | Q.Rational;
   /** How it is written, in either language. */
   notation: string;
+  /** For those whose numbers can pass the lowest maximum that Settings allows. */
+  estimate?(a: M.Matrix, b: M.Matrix): number;
 }
 
 const OPERATIONS: Record<MatrixOperation, Operation> = {
   add: { apply: M.add, notation: 'A + B' },
   subtract: { apply: M.subtract, notation: 'A − B' },
-  multiply: { apply: M.multiply, notation: 'A × B' },
+  multiply: { apply: M.multiply, notation: 'A × B', estimate: M.productDigits },
   transpose: { apply: M.transpose, notation: 'A^T' },
-  determinant: { apply: M.determinant, notation: 'det A' },
-  inverse: { apply: M.inverse, notation: 'A^-1' },
+  determinant: { apply: M.determinant, notation: 'det A', estimate: M.minorDigits },
+  inverse: { apply: M.inverse, notation: 'A^-1', estimate: M.minorDigits },
   rank: { apply: (a) => Q.fromInteger(Z.fromNumber(M.rank(a))), notation: 'rank A' },
-  rref: { apply: M.rref, notation: 'rref A' },
+  rref: { apply: M.rref, notation: 'rref A', estimate: M.minorDigits },
 };
 
 const rawCells = (matrix: M.Matrix): Cells => matrix.map((row) => row.map(Q.toString));
@@ -41,7 +43,7 @@ function readEntry(context: JobContext<'matrix'>, typed: TypedExpression): Q.Rat
 }
 
 export const matrixHandlers: Handlers<keyof MatrixJobs> = {
-  matrix({ operation, operands, places, ...reading }, context) {
+  matrix({ operation, operands, places, maxDigits = Infinity, ...reading }, context) {
     const [a, b] = M.operandNames(operation).map((name, at) =>
       operands[at].map((row, i) =>
         row.map((text, j) =>
@@ -51,7 +53,9 @@ export const matrixHandlers: Handlers<keyof MatrixJobs> = {
         ),
       ),
     );
-    const { apply, notation } = OPERATIONS[operation];
+    const { apply, notation, estimate } = OPERATIONS[operation];
+    const digits = Math.ceil(estimate?.(a, b) ?? 0);
+    if (digits > maxDigits) throw new NeedsConfirmation(digits);
     const result = apply(a, b);
     return withProgress(() => {
       const expression = notation.replace(/[AB]/g, (name) =>
