@@ -1,11 +1,8 @@
 export { BasePanel } from './BasePanel';
 export { BaseSelector } from './BaseSelector';
 export { copyWhole } from './copy-whole';
-export { DigitViewer } from './DigitViewer';
-export { DimensionLine } from './DimensionLine';
 export { MainFigure } from './MainFigure';
 export { NUMBER_INPUT, NumberField } from './NumberField';
-export { useDigitActions } from './useDigitActions';
 export { useFieldTexts } from './useFieldTexts';
 export { useNumberStyle } from './useNumberStyle';
 export { useSpokenValue, useSpokenWords } from './useSpokenValue';

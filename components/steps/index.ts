@@ -1,5 +1,4 @@
 export { spoken, type Equation } from './formula';
-export { FormulaView } from './FormulaView';
 export { StepButtons, StepViewChoice } from './StepControls';
 export { OneStep, Steps, VisibilityBadge, type Step, type Visibility } from './Steps';
 export { StepValue } from './StepValue';

@@ -5,9 +5,6 @@ import { CalcError } from '@/utils/errors';
 import { runInline } from './inline';
 import { startJob } from './start-job';
 
-/** Fits one message to a phone's WebView. */
-const CHUNK_DIGITS = 500_000;
-
 /** Spares each later window of these values an attempt that is bound to fail. */
 const overInlineBudget = new WeakSet<Recipe>();
 
@@ -43,18 +40,4 @@ export async function readDigits(
     if (outcome.state === 'failed') throw new CalcError(outcome.failure.code);
   }
   throw new Error('Aborted');
-}
-
-/** A whole part, a chunk at a time; the app's thread is free between chunks. */
-export async function* digitChunks(
-  recipe: Recipe,
-  part: ValuePart,
-  places: number,
-  signal?: AbortSignal,
-): AsyncGenerator<string> {
-  for (let start = 0; ; start += CHUNK_DIGITS) {
-    const chunk = await readDigits(recipe, part, start, CHUNK_DIGITS, places, signal);
-    if (chunk) yield chunk;
-    if (chunk.length < CHUNK_DIGITS) return;
-  }
 }
