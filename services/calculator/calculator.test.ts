@@ -239,3 +239,28 @@ describe('a change of settings', () => {
     expect(shown()).toEqual(['live', '0.8940']);
   });
 });
+
+describe.each([
+  ['the Paste key', (label) => calculator.insertText(label)],
+  [
+    'the system',
+    (label) => {
+      const text = state().draft.text + label;
+      calculator.textChanged(text, text.length);
+    },
+  ],
+])('a fold’s label, pasted back by %s', (_, paste) => {
+  const long = '1234567890'.repeat(150);
+  test.each([
+    ['Cut', () => calculator.textChanged('', 0)],
+    ['AC', calculator.clear],
+    ['"="', submit],
+  ])('is still the whole number after %s', async (__, leave) => {
+    calculator.insertText(long);
+    const label = state().draft.text;
+    leave();
+    await idle();
+    paste(label);
+    expect(fullText(state().draft)).toBe(long);
+  });
+});

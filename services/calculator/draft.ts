@@ -41,7 +41,7 @@ export function foldRanges({ text, folds }: Draft): (Range & { length: number })
 }
 
 /** The expression itself, with every fold opened. */
-export function fullText({ text, folds }: Draft): string {
+export function fullText({ text, folds }: Pick<Draft, 'text' | 'folds'>): string {
   return text.replace(LABEL, (label) => folds[label] ?? label);
 }
 

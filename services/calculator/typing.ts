@@ -1,5 +1,5 @@
 /** Everything that changes the text in the field. */
-import { type Draft, draftOf, type Range, replaceRange } from './draft';
+import { type Draft, draftOf, foldRanges, fullText, type Range, replaceRange } from './draft';
 import * as editing from './editing';
 import { refreshPreview } from './preview';
 import { freshSource, IDLE, isBusy, type Source, useCalculator } from './state';
@@ -7,8 +7,16 @@ import { cancel, submit } from './submit';
 
 const { getState, setState } = useCalculator;
 
+/** A phone's own Cut and Copy take a fold's label, which may be pasted once its draft is gone. */
+let earlierFolds: Draft['folds'] = {};
+
+function unfolded(text: string): string {
+  return fullText({ text, folds: { ...earlierFolds, ...getState().draft.folds } });
+}
+
 function edit(source: Pick<Source, 'draft'> | Source): void {
-  const { run } = getState();
+  const { run, draft } = getState();
+  if (foldRanges(draft).length > 0) earlierFolds = draft.folds;
   setState({
     ...(source.draft.text === '' ? freshSource() : source),
     entered: false,
@@ -35,7 +43,7 @@ export function pressKey(text: string): void {
 
 /** Text of any length, at the cursor. */
 export function insertText(text: string): void {
-  type(text, (draft) => replaceRange(draft, draft.selection, text));
+  type(text, (draft) => replaceRange(draft, draft.selection, unfolded(text)));
 }
 
 export function backspace(): void {
@@ -90,5 +98,5 @@ export function textChanged(text: string, cursor: number): void {
   if (entered && inserted && range.start === range.end) return insertText(inserted);
   // The one operator that takes several keystrokes.
   if (answer && inserted && /^\s*mod$/i.test(text)) return edit({ draft: draftOf('ans mod') });
-  overwrite(range, replaceRange(draft, range, inserted));
+  overwrite(range, replaceRange(draft, range, unfolded(inserted)));
 }
